@@ -1,0 +1,4 @@
+export * from './collections/groupBy';
+export * from './pinyin/alignment';
+export * from './pinyin/syllable';
+export * from './text/han';
