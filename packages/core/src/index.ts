@@ -3,3 +3,4 @@ export * from './pinyin/alignment';
 export * from './pinyin/syllable';
 export * from './text/han';
 export * from './content/structure';
+export * from './content/strokeNames';
