@@ -1,0 +1,108 @@
+import type { ContentRepo } from '../ContentRepo';
+import type { StrokeData } from '../entities';
+import { selectCharacter } from './selectCharacter';
+import { selectMetadata, type SqlDatabase } from './SqlDatabase';
+import { createWordQueries } from './wordQueries';
+
+/** The columns of a CharacterSummary, for a query that joins Character and Reading. */
+const SUMMARY_COLUMNS = `Character.id, char, level, Reading.pinyin, Reading.hintWord,
+  (SELECT text FROM Definition WHERE readingId = Reading.id AND Definition."order" = 0) AS firstSense`;
+
+export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
+  return {
+    ...createWordQueries(database),
+
+    searchPinyin: (pinyinPlain, tone, limit) =>
+      database.getAllAsync(
+        `SELECT ${SUMMARY_COLUMNS} FROM Reading JOIN Character ON Character.id = charId WHERE pinyinPlain = ?
+         ORDER BY tone IS NOT ?, frequencyRank NULLS LAST, strokeCount, Reading.id LIMIT ?`,
+        [pinyinPlain, tone, limit],
+      ),
+
+    bySyllable: (pinyinPlain) =>
+      database.getAllAsync(
+        `SELECT Character.id, char, level, Reading.pinyin FROM Reading JOIN Character ON Character.id = charId
+         WHERE pinyinPlain = ? ORDER BY tone, strokeCount, strokeSequence, charId`,
+        [pinyinPlain],
+      ),
+
+    byRadical: ({ radicalId, form }) =>
+      database.getAllAsync(
+        `SELECT id, char, level, pinyin, RadicalIndex.extraStrokes FROM RadicalIndex JOIN Character ON id = charId
+         WHERE RadicalIndex.radicalId = ? AND form = ?
+         ORDER BY RadicalIndex.extraStrokes, level NULLS LAST, strokeSequence, id`,
+        [radicalId, form],
+      ),
+
+    byStrokeCount: (strokeCount) =>
+      database.getAllAsync(
+        'SELECT id, char, level, pinyin, strokeSequence FROM Character WHERE strokeCount = ? ORDER BY pinyinOrder',
+        [strokeCount],
+      ),
+
+    getCharacter: (charId) => selectCharacter(database, charId),
+
+    async getStrokes(charId) {
+      const [row] = await database.getAllAsync<Record<'strokes' | 'medians' | 'strokeTypes', string>>(
+        'SELECT strokes, medians, strokeTypes FROM StrokeData WHERE charId = ?',
+        [charId],
+      );
+      if (!row) return null;
+      return {
+        charId,
+        strokes: JSON.parse(row.strokes) as StrokeData['strokes'],
+        medians: JSON.parse(row.medians) as StrokeData['medians'],
+        strokeTypes: JSON.parse(row.strokeTypes) as StrokeData['strokeTypes'],
+      };
+    },
+
+    getSummaries: (charIds, limit = charIds.length) =>
+      database.getAllAsync(
+        `SELECT ${SUMMARY_COLUMNS} FROM json_each(?) AS requested
+         JOIN Character ON Character.id = requested.value
+         JOIN Reading ON charId = Character.id AND Reading."order" = 0 ORDER BY requested.key LIMIT ?`,
+        [JSON.stringify(charIds), limit],
+      ),
+
+    async getMaxStrokeCount() {
+      const [row] = await database.getAllAsync<{ count: number }>(
+        'SELECT max(strokeCount) AS count FROM Character',
+        [],
+      );
+      return row?.count ?? 0;
+    },
+
+    listRadicals: () =>
+      database.getAllAsync(
+        'SELECT radicalId, form, name, strokeCount, standardCharacterCount FROM RadicalForm ORDER BY strokeCount, radicalId',
+        [],
+      ),
+
+    listSyllables: () =>
+      database.getAllAsync(
+        'SELECT pinyin, pinyinPlain, tone, audioFile, sampleChar FROM Syllable ORDER BY pinyinPlain, tone',
+        [],
+      ),
+
+    listSimilarCharacters: (charId) =>
+      database.getAllAsync(
+        `SELECT ${SUMMARY_COLUMNS} FROM SimilarCharacter
+         JOIN Character ON Character.id = similarId
+         JOIN Reading ON Reading.charId = similarId AND Reading."order" = 0
+         WHERE SimilarCharacter.charId = ? ORDER BY SimilarCharacter."order"`,
+        [charId],
+      ),
+
+    listHomophones: (charId) =>
+      database.getAllAsync(
+        `SELECT ${SUMMARY_COLUMNS} FROM Reading AS own
+         JOIN Reading ON Reading.pinyinPlain = own.pinyinPlain AND Reading.tone = own.tone
+         JOIN Character ON Character.id = Reading.charId
+         WHERE own.charId = ?1 AND Reading.charId <> ?1 AND level = 1 AND Reading.hintWord IS NOT NULL
+         ORDER BY own."order", Reading."order" > 0, frequencyRank NULLS LAST`,
+        [charId],
+      ),
+
+    getHandwritingIndex: () => selectMetadata(database, 'handwritingIndex'),
+  };
+}

@@ -1,0 +1,108 @@
+import type { ContentRepo } from '../content/ContentRepo';
+import type { CharacterSummary, TonedSyllable, WordSummary } from '../content/entities';
+import type { Tone } from '../pinyin/syllable';
+import { countCodePoints, getCharId, listHanCharacters } from '../text/han';
+import { MAX_CHARACTER_RESULTS, MAX_WORD_LENGTH, MAX_WORD_RESULTS, MAX_WORD_SEARCH_LENGTH } from './limits';
+import { type HanQuery, parseQuery, type PinyinQuery, type Query } from './parseQuery';
+import { matchesPinyinQuery, toSearchKey } from './searchKey';
+import { listWordCandidates } from './wordCandidates';
+
+export interface SearchResults {
+  queryKind: Query['kind'];
+  characters: CharacterSummary[];
+  /** The tone that a one-syllable query asked for. Characters with other tones follow those that have it. */
+  tone: Tone | null;
+  words: WordSummary[];
+  /** Syllables that complete an unfinished one. */
+  completions: string[];
+  /** Whether more characters or words matched than the limits allow. */
+  isTruncated: boolean;
+}
+
+export type Search = (input: string) => Promise<SearchResults>;
+
+type Matches = Partial<Omit<SearchResults, 'queryKind' | 'isTruncated'>>;
+
+async function findHanWords(repo: ContentRepo, phrases: string[]): Promise<WordSummary[]> {
+  const text = [...phrases.join('，')].slice(0, MAX_WORD_SEARCH_LENGTH).join('');
+  const length = countCodePoints(text);
+  const canBeWord = length > 1 && length <= MAX_WORD_LENGTH && listHanCharacters(text).length > 0;
+  const [patternMatches, containedWords] = await Promise.all([
+    canBeWord ? repo.searchWordsByPattern(text.includes('?') ? text : `${text}?*`, MAX_WORD_RESULTS + 1) : [],
+    repo.getWords(listWordCandidates(text)),
+  ]);
+  const summaries = containedWords.map(({ word, pinyin, meaning }) => ({
+    word,
+    pinyin,
+    meaning: meaning?.text ?? null,
+  }));
+  return [
+    ...summaries.filter(({ word }) => word === text),
+    ...patternMatches,
+    ...summaries.filter(({ word }) => word !== text),
+  ];
+}
+
+async function findHanMatches(repo: ContentRepo, query: HanQuery): Promise<Matches> {
+  const [characters, words] = await Promise.all([
+    repo.getSummaries(query.characters.map(getCharId), MAX_CHARACTER_RESULTS + 1),
+    findHanWords(repo, query.phrases),
+  ]);
+  return { characters, words };
+}
+
+/** Returns whether the boundaries of `query` cut it into complete syllables, as in "xi'an" but not in "sh ui". */
+function isSplitIntoSyllables({ searchKey, boundaries }: PinyinQuery, syllableByKey: Map<string, string>): boolean {
+  const segments = [0, ...boundaries].map((start, index) => searchKey.slice(start, boundaries[index]));
+  // The interjections m, n and ng are syllables, but in "m a" the m is an initial.
+  return segments.length > 1 && segments.every((segment) => syllableByKey.has(segment) && /[aeiouü]/.test(segment));
+}
+
+async function findPinyinMatches(
+  repo: ContentRepo,
+  syllableByKey: Map<string, string>,
+  query: PinyinQuery,
+): Promise<Matches> {
+  const { searchKey } = query;
+  const tones = [...new Set(query.tones.map(({ tone }) => tone))];
+  const isOneSyllable = tones.length <= 1 && !isSplitIntoSyllables(query, syllableByKey);
+  const syllable = isOneSyllable ? syllableByKey.get(searchKey) : undefined;
+  const completions = [...syllableByKey]
+    .filter(([key]) => isOneSyllable && key !== searchKey && key.startsWith(searchKey))
+    .map(([, pinyinPlain]) => pinyinPlain);
+  const tone = tones[0] ?? null;
+
+  const [characters, words] = await Promise.all([
+    syllable ? repo.searchPinyin(syllable, tone, MAX_CHARACTER_RESULTS + 1) : [],
+    repo.searchWordsByKey(searchKey, syllable || completions.length > 0 ? 'exact' : 'prefix'),
+  ]);
+  return {
+    characters,
+    tone,
+    words: words.filter(({ word, pinyin }) => matchesPinyinQuery(query, word, pinyin)),
+    completions: syllable && /[aeiouü]/.test(syllable) ? [] : completions,
+  };
+}
+
+export function createSearch(repo: ContentRepo, syllables: readonly TonedSyllable[]): Search {
+  const syllableByKey = new Map(syllables.map(({ pinyinPlain }) => [toSearchKey(pinyinPlain), pinyinPlain]));
+
+  async function findMatches(query: Query): Promise<Matches> {
+    if (query.kind === 'han') return findHanMatches(repo, query);
+    if (query.kind === 'pinyin') return findPinyinMatches(repo, syllableByKey, query);
+    return {};
+  }
+
+  return async (input) => {
+    const query = parseQuery(input);
+    const { characters = [], words = [], completions = [], tone = null } = await findMatches(query);
+    return {
+      queryKind: query.kind,
+      characters: characters.slice(0, MAX_CHARACTER_RESULTS),
+      tone,
+      words: words.slice(0, MAX_WORD_RESULTS),
+      completions,
+      isTruncated: characters.length > MAX_CHARACTER_RESULTS || words.length > MAX_WORD_RESULTS,
+    };
+  };
+}
