@@ -51,6 +51,11 @@ export function getDecomposition(character: string): IdsComposition | null {
   return typeof root === 'string' || UNARY_OPERATORS.includes(root.operator) ? null : root;
 }
 
+/** Returns `node` if it is a composition, and otherwise the decomposition of that leaf. */
+export function expandNode(node: IdsNode): IdsComposition | null {
+  return typeof node === 'string' ? getDecomposition(node) : node;
+}
+
 /** Lists the leaves of `node` in sequence order, without decomposing them. */
 export function listLeaves(node: IdsNode): string[] {
   return typeof node === 'string' ? [node] : node.operands.flatMap(listLeaves);
