@@ -28,3 +28,15 @@
 氓: { add: [méng], reason: Classical word for the common people }
 柏: { add: [bò], reason: Used in 黄柏 }
 咧: { add: [lie], reason: Sentence-final particle in 好咧 }
+知: { add: [zhì], reason: Used in the textbook passage 两小儿辩日 }
+与: { add: [yú], reason: Particle in the textbook passage 学弈 }
+那: { add: [nǎ], reason: Used in the textbook poem 观书有感 }
+六: { add: [lù], reason: Used in the place name 六安 }
+呐: { add: [na], reason: Sentence-final particle }
+食: { add: [sì], reason: Classical verb meaning to feed }
+遗: { add: [wèi], reason: Classical verb meaning to give }
+胳: { add: [gā], reason: Used in 胳肢窝 }
+溅: { add: [jiān], reason: Used in 溅溅 in 木兰诗 }
+丁: { add: [zhēng], reason: Used in 伐木丁丁 }
+过: { add: [guo], reason: Aspect particle in 去过 }
+谷: { add: [yù], reason: Used in 吐谷浑 }
