@@ -152,16 +152,14 @@
   韦: { strokeCount: 4 }
   韋: { strokeCount: 9 }
 64:
-  木: { strokeCount: 4 }
-  朩: { strokeCount: 4, name: 木字底 }
+  木: { strokeCount: 4, aliases: 朩 }
 65:
   支: { strokeCount: 4, position: right }
 66:
   犬: { strokeCount: 4, position: right }
   犭: { strokeCount: 3, name: 反犬旁 }
 67:
-  歹: { strokeCount: 4 }
-  歺: { strokeCount: 5, position: inner }
+  歹: { strokeCount: 4, name: 歹字旁 }
 68:
   车: { strokeCount: 4 }
   車: { strokeCount: 7 }
@@ -302,9 +300,8 @@
 125:
   臣: { strokeCount: 6 }
 126:
-  覀: { strokeCount: 6, name: 西字头 }
+  覀: { strokeCount: 6, name: 西字头, aliases: 襾 }
   西: { strokeCount: 6, position: top }
-  襾: { strokeCount: 6, position: inner }
 127:
   而: { strokeCount: 6 }
 128:

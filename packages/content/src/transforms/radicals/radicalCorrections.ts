@@ -4,27 +4,30 @@ import { z } from 'zod';
 import { assertNoProblems } from '../../ContentError';
 import { readDataFile } from '../../sources/dataFile';
 import { findOccurrence, type RadicalOccurrence } from './radicalOccurrences';
-import { findRadicalForm, type RadicalForm } from './radicalTable';
+import { findRadicalForm, type Position, POSITIONS, type RadicalForm } from './radicalTable';
 
 const CORRECTIONS_FILE = 'corrections/radicals.yaml';
 
 const groupSchema = z.strictObject({
   action: z.enum(['promote', 'replace', 'add', 'remove']),
+  /** Overrides the position that selects the spoken name. */
+  position: z.enum(POSITIONS).optional(),
   reason: z.string().min(1),
   /** Characters by radical form. */
   radicals: z.record(z.string(), z.string().transform(listHanCharacters)),
 });
 
-export interface RadicalCorrection {
+interface RadicalCorrection {
   action: z.infer<typeof groupSchema>['action'];
+  position?: Position;
   form: string;
   character: string;
 }
 
 export function readRadicalCorrections(): RadicalCorrection[] {
-  return readDataFile(CORRECTIONS_FILE, z.array(groupSchema)).flatMap(({ action, radicals }) =>
+  return readDataFile(CORRECTIONS_FILE, z.array(groupSchema)).flatMap(({ action, position, radicals }) =>
     Object.entries(radicals).flatMap(([form, characters]) =>
-      characters.map((character) => ({ action, form, character })),
+      characters.map((character) => ({ action, position, form, character })),
     ),
   );
 }
@@ -32,19 +35,21 @@ export function readRadicalCorrections(): RadicalCorrection[] {
 /** Returns the corrected list, or null if the correction changes nothing. */
 function applyCorrection(
   current: readonly RadicalOccurrence[],
-  { action, character }: RadicalCorrection,
+  { action, position, character }: RadicalCorrection,
   radical: RadicalForm,
 ): RadicalOccurrence[] | null {
   const [primary] = current;
   const others = current.filter((occurrence) => occurrence.radical.radicalId !== radical.radicalId);
   const isListed = others.length < current.length;
   // A radical that overlaps other strokes, such as the 木 of 果, is not always a node of the decomposition.
-  const occurrence = findOccurrence(character, (other) => other === radical) ?? { radical, position: 'inner' };
+  const derivedPosition = findOccurrence(character, (other) => other === radical)?.position ?? 'inner';
+  const occurrence: RadicalOccurrence = { radical, position: position ?? derivedPosition };
+  const isPrimary = primary?.radical === radical && primary.position === occurrence.position;
   switch (action) {
     case 'promote':
-      return primary?.radical === radical ? null : [occurrence, ...others];
+      return isPrimary ? null : [occurrence, ...others];
     case 'replace':
-      return primary?.radical === radical ? null : [occurrence, ...others.filter((other) => other !== primary)];
+      return isPrimary ? null : [occurrence, ...others.filter((other) => other !== primary)];
     case 'add':
       return isListed ? null : [...others, occurrence];
     case 'remove':

@@ -1,5 +1,5 @@
 import { expandNode, type IdsComposition, type IdsNode } from '../../sources/ids';
-import { loadSingleComponents } from '../structure/structures';
+import { isIndivisible, loadStructures } from '../structure/structures';
 import { findRadicalForm, type Position, type RadicalForm } from './radicalTable';
 
 /** A radical form that is visible in a character. */
@@ -8,7 +8,7 @@ export interface RadicalOccurrence {
   position: Position | 'whole';
 }
 
-export interface ComponentOccurrence extends RadicalOccurrence {
+interface ComponentOccurrence extends RadicalOccurrence {
   /** 1 for an operand of the character's decomposition, 2 for an operand of that operand, and so on. */
   depth: number;
   /** True inside a radical or a single component, such as the 十 in 土. */
@@ -35,22 +35,18 @@ const OPERAND_POSITIONS: Record<string, readonly Position[]> = {
   '⿷': ['frame', 'inner'],
 };
 
-/** IDS has one 阝 for two radicals: 阜 on the left and 邑 on the right. */
-function listParts({ operator, operands }: IdsComposition): Part[] {
+/** Lists the operands with their positions. 阝 becomes the alias of 邑 on the right, and that of 阜 elsewhere. */
+export function listParts({ operator, operands }: IdsComposition): Part[] {
   return operands.map((operand, index) => {
     const sideAlias = index === operands.length - 1 ? '⻏' : '⻖';
     return { node: operand === '阝' ? sideAlias : operand, position: OPERAND_POSITIONS[operator]?.[index] ?? 'inner' };
   });
 }
 
-function isIndivisible(node: IdsNode): boolean {
-  return typeof node === 'string' && (loadSingleComponents().has(node) || findRadicalForm(node) !== undefined);
-}
-
 const occurrenceCache = new Map<IdsNode, ComponentOccurrence[]>();
 
 function listPartOccurrences({ node, position }: Part): ComponentOccurrence[] {
-  const radical = typeof node === 'string' ? findRadicalForm(node) : undefined;
+  const radical = findRadicalForm(node);
   const nestedOccurrences = listOccurrences(node).map((nested): ComponentOccurrence => ({
     radical: nested.radical,
     position: nested.position === position ? position : 'inner',
@@ -76,7 +72,9 @@ export function findOccurrence(
   character: string,
   predicate: (radical: RadicalForm) => boolean,
 ): RadicalOccurrence | undefined {
-  return listOccurrences(character)
-    .filter((occurrence) => predicate(occurrence.radical))
-    .sort((left, right) => left.depth - right.depth)[0];
+  const [occurrence] = listOccurrences(character)
+    .filter(({ radical }) => predicate(radical))
+    .sort((left, right) => left.depth - right.depth);
+  // An undivided character has no sides: the 大 of 太 is not 大字头.
+  return occurrence && loadStructures().get(character) === 'single' ? { ...occurrence, position: 'inner' } : occurrence;
 }

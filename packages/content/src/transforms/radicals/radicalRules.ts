@@ -1,5 +1,9 @@
+import { groupBy } from '@tiantian/core';
+
+import { memoize } from '../../memoize';
 import { loadCncharRadicals } from '../../sources/cncharRadicals';
 import { loadKangxiRadicals } from '../../sources/kangxiRadicals';
+import { type FormRelation, loadFormRelations } from '../standardForms';
 import { loadStrokeSequences } from '../strokes/strokeSequences';
 import { loadStructures } from '../structure/structures';
 import { findOccurrence, listOccurrences, type RadicalOccurrence } from './radicalOccurrences';
@@ -10,6 +14,11 @@ const STROKE_RADICALS = '一丨丿丶乛';
 /** The positions that GF 0012 tries first. */
 const LEADING_POSITIONS: readonly RadicalOccurrence['position'][] = ['left', 'top', 'frame'];
 
+const loadTraditionalRelations = memoize((): Map<string, FormRelation[]> => {
+  const relations = [...loadFormRelations().values()].flat().filter((relation) => relation.kind === 'traditional');
+  return groupBy(relations, (relation) => relation.standard);
+});
+
 function getFirstStrokeRadical(character: string): RadicalOccurrence {
   const strokeClass = Number(loadStrokeSequences().get(character)?.[0]);
   const radical = findRadicalForm(STROKE_RADICALS[strokeClass - 1] ?? '');
@@ -19,7 +28,10 @@ function getFirstStrokeRadical(character: string): RadicalOccurrence {
 
 /** Lists the radicals that older dictionaries assign to `character` and that are visible in its mainland glyph. */
 function listDictionaryRadicals(character: string): RadicalOccurrence[] {
-  const forms = [loadCncharRadicals().get(character)?.radical ?? [], loadKangxiRadicals().get(character) ?? []].flat();
+  // Unihan indexes 闻 under 门; only its traditional form 聞 has the semantic radical 耳.
+  const traditionalForms = (loadTraditionalRelations().get(character) ?? []).map((relation) => relation.form);
+  const kangxiForms = [character, ...traditionalForms].flatMap((key) => loadKangxiRadicals().get(key) ?? []);
+  const forms = [loadCncharRadicals().get(character)?.radical ?? [], kangxiForms].flat();
   return forms.flatMap((form) => findOccurrence(character, (radical) => matchesKangxiRadical(radical, form)) ?? []);
 }
 

@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import { memoize } from '../../memoize';
 import { readDataFile } from '../../sources/dataFile';
+import type { IdsNode } from '../../sources/ids';
 
-const POSITIONS = ['left', 'right', 'top', 'bottom', 'frame', 'inner'] as const;
+export const POSITIONS = ['left', 'right', 'top', 'bottom', 'frame', 'inner'] as const;
 
 /** The location of a component in its character. `inner` covers every location that is not a whole side. */
 export type Position = (typeof POSITIONS)[number];
@@ -59,8 +60,8 @@ const loadFormsByComponent = memoize(
 );
 
 /** Returns the radical form that `component` is, or is an alias of. */
-export function findRadicalForm(component: string): RadicalForm | undefined {
-  return loadFormsByComponent().get(component);
+export function findRadicalForm(component: IdsNode): RadicalForm | undefined {
+  return typeof component === 'string' ? loadFormsByComponent().get(component) : undefined;
 }
 
 /** Returns true if `radical` is a form of `kangxiRadical`. The mainland glyph of the abbreviated 肉 is 月. */

@@ -22,10 +22,15 @@ const correctionSchema = z.strictObject({
 type StructureCorrection = z.infer<typeof correctionSchema>;
 
 /** Returns the characters and components that school does not divide, although IDS describes most of them in parts. */
-export const loadSingleComponents = memoize((): Set<string> => {
+const loadSingleComponents = memoize((): Set<string> => {
   const lists = readDataFile(SINGLE_COMPONENT_FILE, z.record(z.string(), characterListSchema));
   return new Set(Object.values(lists).flat());
 });
+
+/** Returns true for a radical form or a single component. */
+export function isIndivisible(node: IdsNode): boolean {
+  return findRadicalForm(node) !== undefined || (typeof node === 'string' && loadSingleComponents().has(node));
+}
 
 function listColumns(node: IdsNode): IdsNode[] {
   const composition = expandNode(node);
@@ -33,18 +38,24 @@ function listColumns(node: IdsNode): IdsNode[] {
 }
 
 function isSingleStroke(node: IdsNode): boolean {
-  return typeof node === 'string' && findRadicalForm(node)?.strokeCount === 1;
+  return findRadicalForm(node)?.strokeCount === 1;
 }
 
 /** A radical (羽) or a single component (川) counts as one column, and a single stroke (the 丨 of 引) as none. */
 function hasMultipleColumns(node: IdsNode): boolean {
-  if (typeof node === 'string' && (loadSingleComponents().has(node) || findRadicalForm(node))) return false;
-  return listColumns(node).filter((column) => !isSingleStroke(column)).length > 1;
+  return !isIndivisible(node) && listColumns(node).filter((column) => !isSingleStroke(column)).length > 1;
 }
 
-function isTriangular([top, ...rest]: readonly IdsNode[]): boolean {
+/** Maps the forms of a radical to one key, so that the 牜 in 犇 equals its 牛. */
+function getComponentKey(node: IdsNode): IdsNode | number {
+  return findRadicalForm(node)?.radicalId ?? node;
+}
+
+function isTriangular([top = '', ...rest]: readonly IdsNode[]): boolean {
   const bottomColumns = rest.flatMap(listColumns);
-  return bottomColumns.length === 2 && bottomColumns.every((column) => column === top);
+  return (
+    bottomColumns.length === 2 && bottomColumns.every((column) => getComponentKey(column) === getComponentKey(top))
+  );
 }
 
 function deriveStructure(character: string): Structure {
