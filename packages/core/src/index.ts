@@ -22,3 +22,6 @@ export * from './userData/recentItems';
 export * from './userData/savedLists';
 export type * from './userData/schemas';
 export * from './userData/UserRepo';
+export * from './geometry/polyline';
+export * from './random/random';
+export * from './tracing/practiceState';
