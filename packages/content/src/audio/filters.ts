@@ -1,0 +1,43 @@
+import type { Signal } from './signal';
+
+type FilterType = 'lowPass' | 'highPass';
+
+/** Q factors of the two biquad sections of a fourth-order Butterworth filter. */
+const BUTTERWORTH_Q_FACTORS = [0.5412, 1.3066];
+
+function applyBiquad({ samples, sampleRate }: Signal, type: FilterType, cutoffHz: number, qFactor: number): Signal {
+  const angularFrequency = (2 * Math.PI * cutoffHz) / sampleRate;
+  const cosine = Math.cos(angularFrequency);
+  const alpha = Math.sin(angularFrequency) / (2 * qFactor);
+  const sign = type === 'lowPass' ? 1 : -1;
+  const b0 = (1 - sign * cosine) / 2 / (1 + alpha);
+  const b1 = 2 * sign * b0;
+  const a1 = (-2 * cosine) / (1 + alpha);
+  const a2 = (1 - alpha) / (1 + alpha);
+
+  const output = new Float32Array(samples.length);
+  let state1 = 0;
+  let state2 = 0;
+  for (let index = 0; index < samples.length; index += 1) {
+    const input = samples[index] ?? 0;
+    const result = b0 * input + state1;
+    state1 = b1 * input - a1 * result + state2;
+    state2 = b0 * input - a2 * result;
+    output[index] = result;
+  }
+  return { samples: output, sampleRate };
+}
+
+/** Applies a fourth-order Butterworth filter, which attenuates by 24 dB per octave beyond `cutoffHz`. */
+export function applyFilter(signal: Signal, type: FilterType, cutoffHz: number): Signal {
+  return BUTTERWORTH_Q_FACTORS.reduce((input, qFactor) => applyBiquad(input, type, cutoffHz, qFactor), signal);
+}
+
+/** Divides the sample rate by the integer `factor`, after a low-pass filter at `cutoffHz`. */
+export function decimateSignal(signal: Signal, factor: number, cutoffHz: number): Signal {
+  if (factor === 1) return signal;
+  const { samples, sampleRate } = applyFilter(signal, 'lowPass', cutoffHz);
+  const output = new Float32Array(Math.floor(samples.length / factor));
+  for (let index = 0; index < output.length; index += 1) output[index] = samples[index * factor] ?? 0;
+  return { samples: output, sampleRate: sampleRate / factor };
+}
