@@ -63,3 +63,15 @@ export function resamplePolyline(polyline: Polyline, pointCount: number): Polyli
   while (points.length < pointCount) points.push(getPoint(polyline, polyline.length - 1));
   return points;
 }
+
+export function mapPoints(polylines: readonly Polyline[], transformPoint: (point: Point) => Point): Polyline[] {
+  return polylines.map((polyline) => polyline.map(transformPoint));
+}
+
+export function forEachSegment(polylines: readonly Polyline[], visitSegment: (start: Point, end: Point) => void): void {
+  for (const polyline of polylines) {
+    for (let index = 1; index < polyline.length; index += 1) {
+      visitSegment(getPoint(polyline, index - 1), getPoint(polyline, index));
+    }
+  }
+}
