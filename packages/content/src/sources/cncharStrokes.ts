@@ -4,6 +4,9 @@ import type { StrokeName } from '@tiantian/core';
 
 import { getPackagePath } from '../paths';
 
+/** Traditional characters, then simplified ones, which take precedence. */
+const BUNDLE_PATHS = ['cnchar-trad/cnchar.trad.min.js', 'cnchar-order/cnchar.order.min.js'];
+
 /** cnchar has 26 codes for 32 names, so some codes stand for two. */
 const NAMES_BY_CODE: Record<string, readonly StrokeName[]> = {
   a: ['横折折撇'],
@@ -34,9 +37,9 @@ const NAMES_BY_CODE: Record<string, readonly StrokeName[]> = {
   z: ['竖折折钩'],
 };
 
-/** Returns, for each character of cnchar-order, the names that each of its strokes may have. */
+/** Returns, for each character that cnchar has, the names that each of its strokes may have. */
 export function readCncharStrokes(): Map<string, (readonly StrokeName[])[]> {
-  const text = readFileSync(getPackagePath('cnchar-order/cnchar.order.min.js'), 'utf8');
+  const text = BUNDLE_PATHS.map((bundlePath) => readFileSync(getPackagePath(bundlePath), 'utf8')).join('');
   const matches = [...text.matchAll(/"(\p{Script=Han})":"([a-z]+)"/gu)];
   return new Map(
     matches.map(([, character = '', codes = '']) => [character, [...codes].map((code) => NAMES_BY_CODE[code] ?? [])]),

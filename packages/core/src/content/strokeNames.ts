@@ -19,7 +19,7 @@ const GLYPHS = {
   横折提: '㇊',
   横折弯: '㇍',
   横折折: '㇅',
-  横斜钩: '㇈',
+  横斜钩: '\u31e4',
   横折弯钩: '㇈',
   横撇弯钩: '㇌',
   横折折撇: '㇋',
@@ -29,7 +29,7 @@ const GLYPHS = {
   竖折: '㇗',
   竖弯: '㇄',
   竖弯钩: '㇟',
-  竖折撇: '㇞',
+  竖折撇: '\u31e5',
   竖折折: '㇞',
   竖折折钩: '㇉',
   撇点: '㇛',
@@ -39,5 +39,5 @@ const GLYPHS = {
   卧钩: '㇃',
 };
 
-/** The character that depicts each stroke. */
+/** The character that depicts each stroke. Use the Kaiti font: system fonts lack U+31E4 and U+31E5 (Unicode 16). */
 export const STROKE_GLYPHS: Record<StrokeName, string> = GLYPHS;
