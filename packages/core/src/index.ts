@@ -32,3 +32,7 @@ export * from './handwriting/normalizeStrokes';
 export * from './handwriting/orientationFeatures';
 export * from './handwriting/recognizeCharacter';
 export { encodeStroke } from './handwriting/strokeDescriptor';
+export * from './dictation/dictationItems';
+export * from './dictation/dictationState';
+export * from './listImport/recognizeMessage';
+export * from './content/wordSummary';

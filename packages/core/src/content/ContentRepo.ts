@@ -41,6 +41,8 @@ export interface ContentRepo {
   listCompounds(charId: number): Promise<Compound[]>;
   /** Every pronunciation of each known word, in the order of `words`. */
   getWords(words: readonly string[]): Promise<Word[]>;
+  /** The distinct characters of `word` in order, each with the reading and, where known, the sense that it has there. */
+  listWordCharacters(word: string): Promise<CharacterSummary[]>;
   /** Words with a search key (see `listWordSearchKeys`) that equals or starts with `searchKey`, exact matches first. */
   searchWordsByKey(searchKey: string, match: 'exact' | 'prefix'): Promise<WordSummary[]>;
   /** `pattern` has at least one Han character, `?` for any one character and `*` for any number of characters. */

@@ -1,5 +1,6 @@
 import type { ContentRepo } from '../content/ContentRepo';
 import type { CharacterSummary, TonedSyllable, WordSummary } from '../content/entities';
+import { toWordSummary } from '../content/wordSummary';
 import type { Tone } from '../pinyin/syllable';
 import { countCodePoints, getCharId, listHanCharacters } from '../text/han';
 import { MAX_CHARACTER_RESULTS, MAX_WORD_LENGTH, MAX_WORD_RESULTS, MAX_WORD_SEARCH_LENGTH } from './limits';
@@ -31,11 +32,7 @@ async function findHanWords(repo: ContentRepo, phrases: string[]): Promise<WordS
     canBeWord ? repo.searchWordsByPattern(text.includes('?') ? text : `${text}?*`, MAX_WORD_RESULTS + 1) : [],
     repo.getWords(listWordCandidates(text)),
   ]);
-  const summaries = containedWords.map(({ word, pinyin, meaning }) => ({
-    word,
-    pinyin,
-    meaning: meaning?.text ?? null,
-  }));
+  const summaries = containedWords.map(toWordSummary);
   return [
     ...summaries.filter(({ word }) => word === text),
     ...patternMatches,

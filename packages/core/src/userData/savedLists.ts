@@ -88,3 +88,8 @@ export function restoreItem(lists: readonly SavedList[], listId: string, item: S
       : { ...list, items: [...list.items.slice(0, index), item, ...list.items.slice(index)] },
   );
 }
+
+export function toggleHeadword(lists: readonly SavedList[], listId: string, headword: string, now: Date): SavedList[] {
+  const isPresent = lists.some((list) => list.id === listId && hasHeadword(list, headword));
+  return isPresent ? removeHeadword(lists, listId, headword) : addHeadwords(lists, listId, [headword], now);
+}

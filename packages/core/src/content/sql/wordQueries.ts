@@ -3,7 +3,10 @@ import type { ContentRepo } from '../ContentRepo';
 import type { Compound, PinyinText, Word } from '../entities';
 import type { SqlDatabase } from './SqlDatabase';
 
-type WordQueries = Pick<ContentRepo, 'listCompounds' | 'getWords' | 'searchWordsByKey' | 'searchWordsByPattern'>;
+type WordQueries = Pick<
+  ContentRepo,
+  'listCompounds' | 'getWords' | 'listWordCharacters' | 'searchWordsByKey' | 'searchWordsByPattern'
+>;
 
 interface WordRow {
   word: string;
@@ -54,6 +57,19 @@ export function createWordQueries(database: SqlDatabase): WordQueries {
       );
       return rows.map(convertWordRow);
     },
+
+    listWordCharacters: (word) =>
+      database.getAllAsync(
+        `SELECT Character.id, char, level, Reading.pinyin, NULL AS hintWord, Definition.text AS firstSense
+         FROM json_each(?1) AS requested
+         CROSS JOIN CharacterWord ON CharacterWord.charId = requested.value
+         JOIN Character ON Character.id = requested.value
+         JOIN Reading ON Reading.id = CharacterWord.readingId
+         LEFT JOIN Definition ON Definition.readingId = Reading.id
+           AND ifnull(Definition.id = definitionId, Definition."order" = 0)
+         WHERE wordId = (SELECT min(id) FROM Word WHERE word = ?2) GROUP BY requested.key ORDER BY requested.key`,
+        [JSON.stringify([...new Set(listHanCharacters(word))].map(getCharId)), word],
+      ),
 
     searchWordsByKey: (searchKey, match) =>
       database.getAllAsync(
