@@ -4,7 +4,7 @@ import type { CharacterEntry, LexiconSense } from '../sources/lexicon';
 import type { MarkedText } from '../sources/markedText';
 import { loadStandardLevels } from '../sources/mojidata';
 import { getAttestedReadings, loadStandardReadings } from '../transforms/readings';
-import { isFormOfReading, listSourcePronunciations } from '../transforms/wordPronunciations';
+import { isFormOfReading, listSourcePronunciations } from '../pinyin/wordPronunciations';
 import { findSentenceProblems, findWordProblems, isCircularDefinition } from './lexiconText';
 
 function findExampleWordProblems(character: string, reading: string, word: MarkedText): string[] {

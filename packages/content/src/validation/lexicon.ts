@@ -4,8 +4,9 @@ import { loadWordCounts } from '../sources/frequency';
 import type { CharacterEntry, Lexicon, WordEntry } from '../sources/lexicon';
 import { loadStandardLevels } from '../sources/mojidata';
 import { listCharacters } from '../transforms/characterSet';
-import { listSourcePronunciations } from '../transforms/wordPronunciations';
+import { listSourcePronunciations } from '../pinyin/wordPronunciations';
 import { findCharacterEntryProblems } from './characterEntry';
+import { findFontCoverageProblems } from './fontCoverage';
 import { findWordEntryProblems } from './wordEntry';
 
 function getEntryKey(entry: CharacterEntry | WordEntry): string {
@@ -27,6 +28,7 @@ export function findLexiconProblems({ characters, words }: Lexicon): string[] {
       ),
     ),
     ...words.flatMap((entry) => prefixMessages(entry, findWordEntryProblems(entry))),
+    ...findFontCoverageProblems({ characters, words }),
     ...[...groupBy([...characters, ...words], getEntryKey).values()].flatMap(([original, ...duplicates]) =>
       duplicates.flatMap((entry) => prefixMessages(entry, [`duplicates the entry in ${original?.fileName}`])),
     ),

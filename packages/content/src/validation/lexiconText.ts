@@ -1,11 +1,11 @@
-import { listHanCharacters } from '@tiantian/core';
+import { countCodePoints, listHanCharacters, MAX_WORD_LENGTH } from '@tiantian/core';
 import { z } from 'zod';
 
 import { memoize } from '../memoize';
 import { readDataFile } from '../sources/dataFile';
 import type { MarkedText } from '../sources/markedText';
 import { getAttestedReadings } from '../transforms/readings';
-import { isFormOfReading } from '../transforms/wordPronunciations';
+import { isFormOfReading } from '../pinyin/wordPronunciations';
 
 const FOREIGN_CHARACTER_PATTERN = /[^\p{Script=Han}\u31c0-\u31ef，。、；：！？“”‘’（）《》…—·]/u;
 const SENTENCE_END_PATTERN = /[。！？]”?$/;
@@ -46,6 +46,7 @@ export function findWordProblems(word: MarkedText): string[] {
   const { text } = word;
   const problems = [...findBlockedTerms(text), ...findInvalidOverrides(word)];
   if (!WORD_PATTERN.test(text)) problems.push(`word "${text}" is not two or more Han characters`);
+  if (countCodePoints(text) > MAX_WORD_LENGTH) problems.push(`word "${text}" exceeds ${MAX_WORD_LENGTH} characters`);
   if (loadBlocklist().words.includes(text)) problems.push(`word "${text}" is blocked`);
   return problems;
 }
