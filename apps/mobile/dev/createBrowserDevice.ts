@@ -1,0 +1,29 @@
+import type { DatabaseFile } from '@tiantian/core';
+import { Asset } from 'expo-asset';
+import { deserializeDatabaseAsync } from 'expo-sqlite';
+
+import { DATABASE_ASSET } from '../assets/generated';
+import type { Device } from '../src/services/Device';
+import { createDevice } from '../src/services/device/createDevice';
+
+/** Opens the database in memory, which is ten times faster than copying it to the browser's file system. */
+const inMemoryDatabaseFile: DatabaseFile = {
+  async open() {
+    const response = await fetch(Asset.fromModule(DATABASE_ASSET).uri);
+    return deserializeDatabaseAsync(new Uint8Array(await response.arrayBuffer()));
+  },
+  delete: () => Promise.resolve(),
+};
+
+/** The URL parameters `muted` and `noMailApp` simulate those states of a phone. */
+export function createBrowserDevice(): Device {
+  const parameters = new URLSearchParams(window.location.search);
+  const device = createDevice(inMemoryDatabaseFile, { isMuted: () => Promise.resolve(parameters.has('muted')) });
+  return {
+    ...device,
+    urlOpener: {
+      canOpenURL: () => Promise.resolve(!parameters.has('noMailApp')),
+      openURL: (url) => device.urlOpener.openURL(url),
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+
+import { useTheme } from '../theme/ThemeContext';
+
+/** The side of the stroke data's coordinate box. */
+const STROKE_BOX_SIZE = 1024;
+/** The stroke data's y axis points up from this baseline. */
+const STROKE_BASELINE = 900;
+/** Space between the stroke box and the frame, in stroke units. */
+const MARGIN = 56;
+const VIEW_BOX_SIZE = STROKE_BOX_SIZE + 2 * MARGIN;
+const VIEW_BOX = `0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`;
+const STROKE_TRANSFORM = `translate(${MARGIN}, ${MARGIN + STROKE_BASELINE}) scale(1, -1)`;
+const CENTER_LINES = `M0 ${VIEW_BOX_SIZE / 2}H${VIEW_BOX_SIZE}M${VIEW_BOX_SIZE / 2} 0V${VIEW_BOX_SIZE}`;
+const LARGE_GRID_SIZE = 100;
+
+/** Converts a point in stroke coordinates to pixels in a grid of `size`. */
+export function toGridPoint([x = 0, y = 0]: readonly number[], size: number): [number, number] {
+  const scale = size / VIEW_BOX_SIZE;
+  return [(x + MARGIN) * scale, (MARGIN + STROKE_BASELINE - y) * scale];
+}
+
+/** Inverse of `toGridPoint`. */
+export function toStrokePoint([x = 0, y = 0]: readonly number[], size: number): [number, number] {
+  const scale = VIEW_BOX_SIZE / size;
+  return [x * scale - MARGIN, MARGIN + STROKE_BASELINE - y * scale];
+}
+
+interface TianzigeProps extends PropsWithChildren {
+  size: number;
+  /** SVG elements in stroke coordinates. `children` are views, centred above them. */
+  shapes?: ReactNode;
+}
+
+/** The four-square grid of school exercise books. */
+export function Tianzige({ size, shapes, children }: TianzigeProps): ReactElement {
+  const { colors } = useTheme();
+  const pixel = VIEW_BOX_SIZE / size;
+  const isLarge = size >= LARGE_GRID_SIZE;
+  const frameWidth = (isLarge ? 2 : 1) * pixel;
+  return (
+    <View style={[styles.grid, { height: size, width: size }]}>
+      <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+        <Rect
+          x={frameWidth / 2}
+          y={frameWidth / 2}
+          width={VIEW_BOX_SIZE - frameWidth}
+          height={VIEW_BOX_SIZE - frameWidth}
+          rx={4 * pixel}
+          fill={colors.card}
+          stroke={colors.gridLine}
+          strokeWidth={frameWidth}
+        />
+        <Path
+          d={CENTER_LINES}
+          stroke={colors.gridLine}
+          strokeWidth={frameWidth / 2}
+          strokeDasharray={[3 * frameWidth, 2.5 * frameWidth]}
+        />
+        <G transform={STROKE_TRANSFORM}>{shapes}</G>
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+/** A separate SVG above a Tianzige of the same `size`. Android redraws a whole SVG when any part of it changes. */
+export function StrokeOverlay({ size, children }: PropsWithChildren<{ size: number }>): ReactElement {
+  return (
+    <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+      <G transform={STROKE_TRANSFORM}>{children}</G>
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { alignItems: 'center', justifyContent: 'center' } });

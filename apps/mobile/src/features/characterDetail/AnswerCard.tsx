@@ -1,0 +1,133 @@
+import { type Character, type CharacterRadical, getIndexLetter } from '@tiantian/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { PlainButton } from '../../components/buttons';
+import { OutlinedCard } from '../../components/OutlinedCard';
+import { ThemedIcon } from '../../components/ThemedIcon';
+import { ThemedText } from '../../components/ThemedText';
+import { useRootNavigation } from '../../components/useRootNavigation';
+import { useStrings } from '../../locales/LocaleContext';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/ThemeContext';
+
+function AnswerLabel({ text }: { text: string }): ReactElement {
+  return (
+    <ThemedText variant="caption" color="foregroundMuted" isCompact isCentered>
+      {text}
+    </ThemedText>
+  );
+}
+
+function Answer({ label, value, isPinyin }: { label: string; value: string; isPinyin?: boolean }): ReactElement {
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={useStyles().cell}>
+      <AnswerLabel text={label} />
+      <ThemedText variant={isPinyin ? 'pinyinBold' : 'heading'} isCompact isCentered>
+        {value}
+      </ThemedText>
+    </View>
+  );
+}
+
+type RadicalLinkProps = PropsWithChildren<{ radical: CharacterRadical; label: string; style: StyleProp<ViewStyle> }>;
+
+function RadicalLink({ radical: { radicalId, form, name }, label, ...buttonProps }: RadicalLinkProps): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <PlainButton
+      {...buttonProps}
+      aria-label={`${label}: ${form} ${name}`}
+      onPress={() => navigation.navigate('RadicalCharacters', { radicalId, form })}
+    />
+  );
+}
+
+function RadicalForm({ form, children }: PropsWithChildren<{ form: string }>): ReactElement {
+  return (
+    <View style={useStyles().radicalForm}>
+      <ThemedText variant="kaiti" color="primary" isCompact>
+        {form}
+      </ThemedText>
+      {children}
+      <ThemedIcon icon={ChevronRight} color="primary" size={16} />
+    </View>
+  );
+}
+
+/** The facts that dictionary worksheets ask for. */
+export function AnswerCard({ character }: { character: Character }): ReactElement {
+  const styles = useStyles();
+  const { entry, common } = useStrings();
+  const [radical, ...alternatives] = character.radicals;
+  const syllables = [...new Set(character.readings.map((reading) => reading.pinyinPlain))];
+  const indexLetters = [...new Set(syllables.map(getIndexLetter))];
+  const divider = <View style={styles.divider} />;
+  return (
+    <OutlinedCard>
+      <View style={styles.row}>
+        <Answer label={entry.indexLetter} value={indexLetters.join(' / ')} isPinyin />
+        {divider}
+        <Answer label={entry.syllable} value={syllables.join(' / ')} isPinyin />
+        {divider}
+        <Answer label={entry.structure} value={entry.structures[character.structure]} />
+      </View>
+      {radical && (
+        <View style={[styles.row, styles.lowerRow]}>
+          <RadicalLink radical={radical} label={entry.radical} style={styles.cell}>
+            <AnswerLabel text={`${entry.radical} · ${radical.name}`} />
+            <RadicalForm form={radical.form} />
+          </RadicalLink>
+          {divider}
+          <Answer label={entry.extraStrokes} value={common.strokeCount(radical.extraStrokes)} />
+          {divider}
+          <Answer label={entry.totalStrokes} value={common.strokeCount(character.strokeCount)} />
+        </View>
+      )}
+      {alternatives.length > 0 && (
+        <View style={[styles.alternatives, styles.lowerRow]}>
+          <AnswerLabel text={entry.alternativeRadicals} />
+          {alternatives.map((alternative) => (
+            <RadicalLink
+              key={`${alternative.radicalId}${alternative.form}`}
+              radical={alternative}
+              label={entry.alternativeRadicals}
+              style={styles.alternative}
+            >
+              <RadicalForm form={alternative.form}>
+                <ThemedText variant="detail" isCompact>
+                  {entry.alternativeRadical(alternative.extraStrokes)}
+                </ThemedText>
+              </RadicalForm>
+            </RadicalLink>
+          ))}
+        </View>
+      )}
+    </OutlinedCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  lowerRow: { borderTopColor: colors.borderMuted, borderTopWidth: 1 },
+  divider: { backgroundColor: colors.borderMuted, width: 1 },
+  cell: {
+    alignItems: 'center',
+    flex: 1,
+    gap: 4,
+    justifyContent: 'space-between',
+    paddingHorizontal: 2,
+    paddingVertical: 10,
+  },
+  radicalForm: { alignItems: 'center', flexDirection: 'row', gap: 5, marginVertical: -2 },
+  alternatives: {
+    alignItems: 'center',
+    columnGap: 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+  },
+  alternative: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+}));

@@ -1,0 +1,92 @@
+import { addRecentItem, type Character, type StrokeData } from '@tiantian/core';
+import Mail from 'lucide-react-native/icons/mail';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
+
+import { BannerCard } from '../../components/BannerCard';
+import { TextButton } from '../../components/buttons';
+import { QueryResult } from '../../components/ContentBoundary';
+import { SaveActions } from '../../components/saving/SaveActions';
+import { ScrollBody, StackScreen } from '../../components/Screen';
+import { StatusView } from '../../components/StatusView';
+import { ThemedText } from '../../components/ThemedText';
+import { type RootScreenProps, useOpenEntry } from '../../components/useRootNavigation';
+import { useStrings } from '../../locales/LocaleContext';
+import type { Content } from '../../services/createContentStore';
+import { useServices } from '../../services/ServicesContext';
+import { useContentQuery } from '../../services/useContentQuery';
+import { useSendFeedback } from '../../services/useSendFeedback';
+import { createSyllableUtterance, useAutoplay } from '../../services/useSpeech';
+import { AnswerCard } from './AnswerCard';
+import { CharacterOverview } from './CharacterOverview';
+import { DefinitionSection } from './DefinitionSection';
+import { EtymologySection } from './EtymologySection';
+import { RelatedSections } from './RelatedSections';
+import { StrokeOrderSection } from './StrokeOrderSection';
+
+interface Entry {
+  character: Character;
+  strokeData: StrokeData | null;
+}
+
+function EntryBody({ character, strokeData }: Entry): ReactElement {
+  const { entry } = useStrings();
+  const { userStore } = useServices();
+  const openEntry = useOpenEntry();
+  const sendFeedback = useSendFeedback();
+  // The first render holds only what fits on a phone's screen, so that it appears sooner.
+  const isComplete = useDeferredValue(true, false);
+
+  useAutoplay(character.readings.map(createSyllableUtterance)[0]);
+  useEffect(() => {
+    userStore.update('recentItems', (items) => addRecentItem(items, character.id, new Date()));
+  }, [userStore, character.id]);
+
+  return (
+    <ScrollBody>
+      <CharacterOverview character={character} strokeData={strokeData} />
+      {character.standardForms.map(({ char, kind }) => (
+        <BannerCard
+          key={char}
+          char={char}
+          title={entry.standardForm[kind](char)}
+          hint={entry.standardFormHint}
+          background="pinyinModeContainer"
+          onPress={() => openEntry(char)}
+        />
+      ))}
+      <AnswerCard character={character} />
+      <StrokeOrderSection strokeSequence={character.strokeSequence} strokeData={strokeData} />
+      {isComplete && (
+        <>
+          <DefinitionSection character={character} />
+          <RelatedSections character={character} />
+          {character.etymology && <EtymologySection char={character.char} etymology={character.etymology} />}
+          <TextButton
+            label={entry.reportError}
+            icon={Mail}
+            color="foregroundMuted"
+            onPress={() => void sendFeedback(character.id)}
+          />
+        </>
+      )}
+    </ScrollBody>
+  );
+}
+
+async function loadEntry({ repo }: Content, charId: number): Promise<Entry | null> {
+  const [character, strokeData] = await Promise.all([repo.getCharacter(charId), repo.getStrokes(charId)]);
+  return character && { character, strokeData };
+}
+
+export function CharacterDetailScreen({ route }: RootScreenProps<'CharacterDetail'>): ReactElement {
+  const { failures } = useStrings();
+  const char = String.fromCodePoint(route.params.charId);
+  const query = useContentQuery(loadEntry, route.params.charId);
+  return (
+    <StackScreen title={<ThemedText variant="kaiti">{char}</ThemedText>} actions={<SaveActions headword={char} />}>
+      <QueryResult query={query}>
+        {(entry) => (entry ? <EntryBody {...entry} /> : <StatusView pose="notFound" title={failures.entryMissing} />)}
+      </QueryResult>
+    </StackScreen>
+  );
+}

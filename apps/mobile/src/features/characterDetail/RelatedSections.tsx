@@ -1,0 +1,117 @@
+import { type Character, type CharacterSummary, type Compound, groupBy } from '@tiantian/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import List from 'lucide-react-native/icons/list';
+import { type ReactNode, useState } from 'react';
+
+import { TextButton } from '../../components/buttons';
+import { QueryResult } from '../../components/ContentBoundary';
+import { CharacterTile, useGlyphTileColumns } from '../../components/GlyphTile';
+import { Section, WrappingRow } from '../../components/Section';
+import { useRootNavigation } from '../../components/useRootNavigation';
+import { WordChip } from '../../components/WordChip';
+import { useStrings } from '../../locales/LocaleContext';
+import type { Content } from '../../services/createContentStore';
+import { useContentQuery } from '../../services/useContentQuery';
+
+const PREVIEW_COUNTS = { words: 6, idioms: 2 };
+
+interface RelatedEntries {
+  compounds: Compound[];
+  similarCharacters: CharacterSummary[];
+  homophones: CharacterSummary[];
+}
+
+/** Picks about `count` words spread over the readings, preferring those that the definitions have not shown. */
+function selectPreview(character: Character, compounds: Compound[], count: number): Compound[] {
+  const definitions = character.readings.flatMap((reading) => reading.definitions);
+  const exampleWords = new Set(definitions.flatMap((definition) => definition.compounds.map(({ text }) => text)));
+  const groups = [...groupBy(compounds, (compound) => compound.readingPinyin).values()];
+  return groups.flatMap((group) =>
+    group
+      .sort((left, right) => Number(exampleWords.has(left.word)) - Number(exampleWords.has(right.word)))
+      .slice(0, Math.ceil(count / groups.length)),
+  );
+}
+
+function CompoundSection({
+  character,
+  kind,
+  compounds,
+}: {
+  character: Character;
+  kind: 'words' | 'idioms';
+  compounds: Compound[];
+}): ReactNode {
+  const { entry, common } = useStrings();
+  const navigation = useRootNavigation();
+  if (compounds.length === 0) return null;
+  return (
+    <Section
+      title={entry[kind]}
+      action={
+        <TextButton
+          label={common.seeAll(compounds.length)}
+          icon={List}
+          onPress={() => navigation.navigate('CompoundList', { charId: character.id, kind })}
+        />
+      }
+    >
+      <WrappingRow>
+        {selectPreview(character, compounds, PREVIEW_COUNTS[kind]).map(({ word, pinyin }, index) => (
+          <WordChip key={index} text={word} pinyin={pinyin} headword={character.char} />
+        ))}
+      </WrappingRow>
+    </Section>
+  );
+}
+
+/** Shows one row of tiles until it is expanded. */
+function CharacterSection({ title, characters }: { title: string; characters: CharacterSummary[] }): ReactNode {
+  const { common } = useStrings();
+  const { columnCount, tileWidth } = useGlyphTileColumns();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (characters.length === 0) return null;
+  const toggle = (
+    <TextButton
+      label={isExpanded ? common.showFewer : common.seeAll(characters.length)}
+      icon={isExpanded ? ChevronUp : ChevronDown}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
+  return (
+    <Section title={title} action={characters.length > columnCount && toggle}>
+      <WrappingRow>
+        {characters.slice(0, isExpanded ? undefined : columnCount).map((character, index) => (
+          <CharacterTile key={index} character={character} caption={character.hintWord} width={tileWidth} />
+        ))}
+      </WrappingRow>
+    </Section>
+  );
+}
+
+async function loadRelatedEntries({ repo }: Content, charId: number): Promise<RelatedEntries> {
+  const [compounds, similarCharacters, homophones] = await Promise.all([
+    repo.listCompounds(charId),
+    repo.listSimilarCharacters(charId),
+    repo.listHomophones(charId),
+  ]);
+  return { compounds, similarCharacters, homophones };
+}
+
+/** The words, idioms, look-alikes and homophones of a character. */
+export function RelatedSections({ character }: { character: Character }): ReactNode {
+  const { entry } = useStrings();
+  return (
+    <QueryResult query={useContentQuery(loadRelatedEntries, character.id)}>
+      {({ compounds, similarCharacters, homophones }) => (
+        <>
+          <CompoundSection character={character} kind="words" compounds={compounds.filter(({ isIdiom }) => !isIdiom)} />
+          <CompoundSection character={character} kind="idioms" compounds={compounds.filter(({ isIdiom }) => isIdiom)} />
+          <CharacterSection title={entry.similarCharacters} characters={similarCharacters} />
+          <CharacterSection title={entry.homophones} characters={homophones} />
+        </>
+      )}
+    </QueryResult>
+  );
+}

@@ -1,0 +1,100 @@
+import { type CharacterSummary, MAX_HANDWRITING_STROKES, type Polyline, recognizeCharacter } from '@tiantian/core';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/buttons';
+import { QueryResult } from '../../components/ContentBoundary';
+import { CharacterTile, useGlyphTileColumns } from '../../components/GlyphTile';
+import { InkCanvas } from '../../components/InkCanvas';
+import { MascotPrompt } from '../../components/mascot/MascotPrompt';
+import { FixedBody, StackScreen } from '../../components/Screen';
+import { WrappingRow } from '../../components/Section';
+import { Tianzige } from '../../components/Tianzige';
+import { useCanvasSize } from '../../components/useCanvasSize';
+import { useStrings } from '../../locales/LocaleContext';
+import type { Content } from '../../services/createContentStore';
+import { useContentQuery } from '../../services/useContentQuery';
+
+const CANDIDATE_COUNT = 10;
+/** The header, prompt, one row of candidates and the buttons. */
+const RESERVED_HEIGHT = 318;
+
+async function loadCandidates(
+  { repo, loadHandwritingIndex }: Content,
+  strokes: Polyline[],
+): Promise<CharacterSummary[]> {
+  return repo.getSummaries(recognizeCharacter(await loadHandwritingIndex(), strokes, CANDIDATE_COUNT));
+}
+
+function getPromptKey(strokeCount: number): 'emptyPrompt' | 'candidatesPrompt' | 'limitPrompt' {
+  if (strokeCount === 0) return 'emptyPrompt';
+  return strokeCount < MAX_HANDWRITING_STROKES ? 'candidatesPrompt' : 'limitPrompt';
+}
+
+export function HandwritingScreen(): ReactElement {
+  const { handwriting } = useStrings();
+  const { tileWidth } = useGlyphTileColumns();
+  const canvasSize = useCanvasSize(RESERVED_HEIGHT);
+  const [strokes, setStrokes] = useState<Polyline[]>([]);
+  const query = useContentQuery(loadCandidates, strokes);
+  const isEmpty = strokes.length === 0;
+
+  function addStroke(stroke: Polyline): void {
+    setStrokes((current) => (current.length < MAX_HANDWRITING_STROKES ? [...current, stroke] : current));
+  }
+
+  return (
+    <StackScreen title={handwriting.title}>
+      <FixedBody>
+        <MascotPrompt message={handwriting[getPromptKey(strokes.length)]} />
+        <View style={styles.flexible}>
+          <QueryResult query={query}>
+            {(candidates) => (
+              <ScrollView>
+                <WrappingRow testID="candidates">
+                  {candidates.map((candidate, index) => (
+                    <CharacterTile
+                      key={index}
+                      character={candidate}
+                      width={tileWidth}
+                      emphasis={index === 0 ? 'highlighted' : 'normal'}
+                    />
+                  ))}
+                </WrappingRow>
+              </ScrollView>
+            )}
+          </QueryResult>
+        </View>
+        <View style={styles.canvas}>
+          <Tianzige size={canvasSize}>
+            <InkCanvas size={canvasSize} strokes={strokes} onStroke={addStroke} />
+          </Tianzige>
+        </View>
+        <View style={styles.buttons}>
+          <ActionButton
+            label={handwriting.undo}
+            icon={Undo2}
+            disabled={isEmpty}
+            onPress={() => setStrokes((current) => current.slice(0, -1))}
+            style={styles.flexible}
+          />
+          <ActionButton
+            label={handwriting.clear}
+            icon={Eraser}
+            disabled={isEmpty}
+            onPress={() => setStrokes([])}
+            style={styles.flexible}
+          />
+        </View>
+      </FixedBody>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  canvas: { alignItems: 'center' },
+  buttons: { flexDirection: 'row', gap: 10 },
+});

@@ -1,0 +1,106 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { BackHandler, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+
+import { ContentBoundary } from '../../../components/ContentBoundary';
+import { IdleMascot } from '../../../components/mascot/IdleMascot';
+import { Screen } from '../../../components/Screen';
+import { ThemedText } from '../../../components/ThemedText';
+import { useStrings } from '../../../locales/LocaleContext';
+import { SCREEN_PADDING } from '../../../theme/metrics';
+import { LookupModes } from './LookupModes';
+import { RecentCharacters } from './RecentCharacters';
+import { SearchField } from './SearchField';
+import { SearchResultList } from './SearchResultList';
+
+function Greeting(): ReactElement {
+  const strings = useStrings();
+  return (
+    <View style={styles.greeting}>
+      <View style={styles.greetingTexts}>
+        <ThemedText role="heading" variant="kaitiLarge" isCompact>
+          {strings.appName}
+        </ThemedText>
+        <ThemedText variant="detail" color="foregroundMuted" isCompact>
+          {strings.home.greeting}
+        </ThemedText>
+      </View>
+      <IdleMascot />
+    </View>
+  );
+}
+
+function LookupContent(): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const [input, setInput] = useState('');
+  // The input is uncontrolled, so a completion replaces its text by mounting it again under a new key.
+  const [field, setField] = useState({ key: 0, initialText: '' });
+  const isSearching = input !== '';
+
+  function completeInput(syllable: string): void {
+    setField({ key: field.key + 1, initialText: syllable });
+    setInput(syllable);
+  }
+
+  const clearInput = useCallback(() => {
+    inputRef.current?.clear();
+    setInput('');
+  }, []);
+  const cancelSearch = useCallback(() => {
+    inputRef.current?.blur();
+    clearInput();
+  }, [clearInput]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        cancelSearch();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching, cancelSearch]),
+  );
+
+  return (
+    <>
+      {!isSearching && <Greeting />}
+      <SearchField
+        key={field.key}
+        initialText={field.initialText}
+        inputRef={inputRef}
+        hasText={isSearching}
+        onChangeText={setInput}
+        onClear={clearInput}
+        onCancel={cancelSearch}
+      />
+      {isSearching && <SearchResultList input={input} onComplete={completeInput} />}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={isSearching && styles.hidden}
+        contentContainerStyle={styles.body}
+      >
+        <LookupModes />
+        <RecentCharacters />
+      </ScrollView>
+    </>
+  );
+}
+
+export function LookupScreen(): ReactElement {
+  return (
+    <Screen>
+      <ContentBoundary>
+        <LookupContent />
+      </ContentBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { alignItems: 'center', flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 16 },
+  greetingTexts: { flex: 1 },
+  body: { gap: 8, paddingBottom: SCREEN_PADDING, paddingTop: 6 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { RadicalKey, Tone } from '@tiantian/core';
+
+export type TabParams = { Lookup: undefined; Saved: undefined; Settings: undefined };
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  InitialPicker: undefined;
+  SyllablePicker: { grouping: 'initial' | 'letter'; heading: string };
+  SyllableCharacters: { pinyinPlain: string; tone?: Tone };
+  RadicalPicker: undefined;
+  RadicalCharacters: RadicalKey;
+  StrokeCountPicker: undefined;
+  StrokeCountCharacters: { strokeCount: number };
+  Handwriting: undefined;
+  CharacterDetail: { charId: number };
+  StrokePlayer: { charId: number };
+  WordDetail: { word: string };
+  CompoundList: { charId: number; kind: 'words' | 'idioms' };
+  ListImport: { listId: string };
+  Dictation: { headwords: string[] };
+  About: undefined;
+  License: { creditIndex: number };
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads route types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging requires an interface.
+    interface RootParamList extends StackParams {}
+  }
+}
