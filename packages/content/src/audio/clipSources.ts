@@ -1,6 +1,7 @@
 import { groupBy, NEUTRAL_TONE, type Tone } from '@tiantian/core';
 
 import { getClipKey } from './clipCatalog';
+import { hasExpectedContour } from './defects';
 import { deriveErhua } from './erhua';
 import { deriveNeutralTone } from './neutralTone';
 import type { Utterance } from './utterance';
@@ -8,7 +9,7 @@ import type { Utterance } from './utterance';
 /** What one clip is rendered from. */
 export interface ClipSource {
   key: string;
-  utterance: Omit<Utterance, 'pitch'>;
+  utterance: Utterance;
   isDerived: boolean;
 }
 
@@ -25,24 +26,26 @@ function deriveMissingNeutralTones(utterances: readonly Utterance[]): Utterance[
   });
 }
 
-function deriveErhuaSources(utterances: readonly Utterance[], erhuaKeys: ReadonlySet<string>): ClipSource[] {
+function deriveErhuaSources(utterances: readonly Utterance[], keys: ReadonlySet<string>): ClipSource[] {
   const erUtterances = utterances.filter(({ syllable }) => syllable.plain === 'er');
   return utterances.flatMap((base) => {
     const key = getClipKey({ ...base.syllable, hasErhua: true });
     const er = erUtterances.find(({ voice, syllable }) => voice === base.voice && syllable.tone === base.syllable.tone);
-    return er !== undefined && erhuaKeys.has(key) ? [{ key, utterance: deriveErhua(base, er), isDerived: true }] : [];
+    if (er === undefined || !keys.has(key)) return [];
+    const utterance = deriveErhua(base, er);
+    return hasExpectedContour(utterance) ? [{ key, utterance, isDerived: true }] : [];
   });
 }
 
 /**
- * Returns a source for each of `recorded`, each missing neutral tone and each of `erhuaKeys`. The first source of a
- * key is its main clip: recordings precede derived clips, and otherwise the order is that of `recorded`.
+ * Returns the sources of `keys` in each voice. The first source of a key is its main clip: recordings precede derived
+ * clips, and otherwise the order is that of `recorded`.
  */
-export function listClipSources(recorded: readonly Utterance[], erhuaKeys: ReadonlySet<string>): ClipSource[] {
+export function listClipSources(recorded: readonly Utterance[], keys: ReadonlySet<string>): ClipSource[] {
   const neutral = deriveMissingNeutralTones(recorded);
   return [
     ...recorded.map((utterance) => ({ key: getClipKey(utterance.syllable), utterance, isDerived: false })),
     ...neutral.map((utterance) => ({ key: getClipKey(utterance.syllable), utterance, isDerived: true })),
-    ...deriveErhuaSources([...recorded, ...neutral], erhuaKeys),
-  ];
+    ...deriveErhuaSources([...recorded, ...neutral], keys),
+  ].filter((source) => keys.has(source.key));
 }

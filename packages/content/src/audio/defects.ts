@@ -48,7 +48,7 @@ export function classifyTone(utterance: Utterance): Tone {
   );
 }
 
-function hasExpectedContour(utterance: Utterance): boolean {
+export function hasExpectedContour(utterance: Utterance): boolean {
   const { syllable, voice, pitch } = utterance;
   if (syllable.tone !== NEUTRAL_TONE) return classifyTone(utterance) === syllable.tone;
   const frequencies = pitch.map((point) => point.frequencyHz);
@@ -58,8 +58,9 @@ function hasExpectedContour(utterance: Utterance): boolean {
 
 /** Returns the reason why a source recording is unusable, or null if it is usable. */
 export function findDefect(utterance: Utterance): Defect | null {
-  const { syllable, signal, voicing } = utterance;
-  if (LONG_INITIAL_PATTERN.test(syllable.plain) && voicing.startSeconds < MINIMUM_LONG_INITIAL_SECONDS) {
+  const { syllable, signal, voicing, pitch } = utterance;
+  const unpitchedSeconds = pitch[0]?.seconds ?? voicing.endSeconds;
+  if (LONG_INITIAL_PATTERN.test(syllable.plain) && unpitchedSeconds < MINIMUM_LONG_INITIAL_SECONDS) {
     return 'truncatedStart';
   }
   const levels = measureFrameLevels(signal);

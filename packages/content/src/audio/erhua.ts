@@ -1,16 +1,7 @@
 import { addSegment, findAlignedIndex } from './overlapAdd';
 import { findNearestFrequency } from './pitch';
-import {
-  applyFades,
-  applyGain,
-  getDotProduct,
-  getDuration,
-  getTimeAt,
-  interpolateAt,
-  type Signal,
-  sliceSignal,
-} from './signal';
-import type { Utterance } from './utterance';
+import { applyFades, applyGain, getDotProduct, getTimeAt, interpolateAt, type Signal, sliceSignal } from './signal';
+import { analyseUtterance, type Utterance } from './utterance';
 
 /** 儿化 drops a final -i, -n or -ng and reduces i and ü to a glide, so less of such a syllable is kept. */
 const REDUCED_FINAL_PATTERN = /(i|ü|n|ng|[jqxy]u)$/;
@@ -45,7 +36,7 @@ function getEnergy(samples: Float32Array, length: number): number {
  * Returns one rhotacised syllable (huār): the start of `base`, crossfaded into the end of `er`. `er` is the syllable er
  * in the same tone and voice, so the pitch contour continues across the splice.
  */
-export function deriveErhua(base: Utterance, er: Utterance): Omit<Utterance, 'pitch'> {
+export function deriveErhua(base: Utterance, er: Utterance): Utterance {
   const { sampleRate } = base.signal;
   const position = REDUCED_FINAL_PATTERN.test(base.syllable.plain) ? REDUCED_SPLICE_POSITION : FULL_SPLICE_POSITION;
   const crossfadeLength = Math.round(CROSSFADE_SECONDS * sampleRate);
@@ -64,5 +55,5 @@ export function deriveErhua(base: Utterance, er: Utterance): Omit<Utterance, 'pi
   signal.samples.set(applyFades(head, 0, CROSSFADE_SECONDS).samples);
   const fadedTail = applyFades(applyGain(tail, Math.min(gain, MAXIMUM_GAIN)), CROSSFADE_SECONDS, 0);
   addSegment(signal.samples, fadedTail.samples, spliceIndex);
-  return { ...base, signal, voicing: { startSeconds: base.voicing.startSeconds, endSeconds: getDuration(signal) } };
+  return { ...analyseUtterance(signal, base.syllable, base.voice), onsetSeconds: base.onsetSeconds };
 }

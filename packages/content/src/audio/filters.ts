@@ -5,8 +5,8 @@ type FilterType = 'lowPass' | 'highPass';
 /** Q factors of the two biquad sections of a fourth-order Butterworth filter. */
 const BUTTERWORTH_Q_FACTORS = [0.5412, 1.3066];
 
-function applyBiquad({ samples, sampleRate }: Signal, type: FilterType, cutoffHz: number, qFactor: number): Signal {
-  const angularFrequency = (2 * Math.PI * cutoffHz) / sampleRate;
+/** Filters `samples` in place. `angularFrequency` is the cutoff in radians per sample. */
+function applyBiquad(samples: Float32Array, type: FilterType, angularFrequency: number, qFactor: number): void {
   const cosine = Math.cos(angularFrequency);
   const alpha = Math.sin(angularFrequency) / (2 * qFactor);
   const sign = type === 'lowPass' ? 1 : -1;
@@ -15,22 +15,23 @@ function applyBiquad({ samples, sampleRate }: Signal, type: FilterType, cutoffHz
   const a1 = (-2 * cosine) / (1 + alpha);
   const a2 = (1 - alpha) / (1 + alpha);
 
-  const output = new Float32Array(samples.length);
   let state1 = 0;
   let state2 = 0;
   for (let index = 0; index < samples.length; index += 1) {
     const input = samples[index] ?? 0;
-    const result = b0 * input + state1;
-    state1 = b1 * input - a1 * result + state2;
-    state2 = b0 * input - a2 * result;
-    output[index] = result;
+    const output = b0 * input + state1;
+    state1 = b1 * input + state2 - a1 * output;
+    state2 = b0 * input - a2 * output;
+    samples[index] = output;
   }
-  return { samples: output, sampleRate };
 }
 
 /** Applies a fourth-order Butterworth filter, which attenuates by 24 dB per octave beyond `cutoffHz`. */
-export function applyFilter(signal: Signal, type: FilterType, cutoffHz: number): Signal {
-  return BUTTERWORTH_Q_FACTORS.reduce((input, qFactor) => applyBiquad(input, type, cutoffHz, qFactor), signal);
+export function applyFilter({ samples, sampleRate }: Signal, type: FilterType, cutoffHz: number): Signal {
+  const output = samples.slice();
+  const angularFrequency = (2 * Math.PI * cutoffHz) / sampleRate;
+  for (const qFactor of BUTTERWORTH_Q_FACTORS) applyBiquad(output, type, angularFrequency, qFactor);
+  return { samples: output, sampleRate };
 }
 
 /** Divides the sample rate by the integer `factor`, after a low-pass filter at `cutoffHz`. */

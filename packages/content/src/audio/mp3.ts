@@ -5,6 +5,9 @@ import type { Signal } from './signal';
 
 type Mp3Encoder = Awaited<ReturnType<typeof createMp3Encoder>>;
 
+/** At 32 kbit/s, the encoder's low-pass filter cuts into the female voice's s, which lies above 7 kHz. */
+const BITRATE_KBPS = 40;
+
 /** The first frame of each source file holds this tag and no audio. */
 const INFO_TAG = 'Info';
 /** The offset in the tag of the encoder's delay and padding, which are sample counts of 12 bits each. */
@@ -36,9 +39,9 @@ export function decodeMp3(decoder: MPEGDecoder, bytes: Buffer): Signal | null {
   return { samples: samples.subarray(startIndex, endIndex), sampleRate };
 }
 
-/** Encodes at a constant `bitrate` in kbit/s: the encoder writes no Xing header, which VBR needs for its duration. */
-export function encodeMp3(encoder: Mp3Encoder, { samples, sampleRate }: Signal, bitrate: 32 | 40): Buffer {
-  encoder.configure({ channels: 1, sampleRate, bitrate, outputSampleRate: sampleRate as 22050 | 32000 });
+/** Encodes at a constant bitrate: the encoder writes no Xing header, which VBR needs for its duration. */
+export function encodeMp3(encoder: Mp3Encoder, { samples, sampleRate }: Signal): Buffer {
+  encoder.configure({ channels: 1, sampleRate, bitrate: BITRATE_KBPS, outputSampleRate: sampleRate as 22050 | 32000 });
   // `finalize` overwrites the buffer that `encode` returns, so it is copied first.
   const frames = Buffer.from(encoder.encode([samples]));
   return Buffer.concat([frames, encoder.finalize()]);

@@ -46,7 +46,9 @@ const FADE_OUT_SECONDS = 0.03;
 
 /** Removes DC offset and hum from a source recording, and converts it to the output sample rate. */
 export function cleanRecording(recording: Signal, { decimationFactor, highPassHz }: Voice): Signal {
-  return applyFilter(decimateSignal(recording, decimationFactor, ANTI_ALIASING_CUTOFF_HZ), 'highPass', highPassHz);
+  const signal = decimateSignal(recording, decimationFactor, ANTI_ALIASING_CUTOFF_HZ);
+  // Without the fade, the filter turns the step to the DC offset at the first sample into a click.
+  return applyFilter(applyFades(signal, FADE_IN_SECONDS, 0), 'highPass', highPassHz);
 }
 
 export function analyseUtterance(signal: Signal, syllable: Syllable, voice: Voice): Utterance {
@@ -55,12 +57,12 @@ export function analyseUtterance(signal: Signal, syllable: Syllable, voice: Voic
   const pitch = trackPitch(voiceBand, voice.pitchRange).filter(
     ({ seconds }) => seconds > loudInterval.startSeconds && seconds < loudInterval.endSeconds,
   );
-  const voicing = excludeAspiration(loudInterval, syllable.plain, pitch);
+  const voicing = excludeAspiration(loudInterval, syllable, pitch);
   const onsetSeconds = findOnset(signal, syllable.plain, voicing.startSeconds);
   return { syllable, voice, signal, onsetSeconds, voicing, pitch };
 }
 
-function measureLoudness({ signal, voicing }: Omit<Utterance, 'pitch'>): number {
+function measureLoudness({ signal, voicing }: Utterance): number {
   const voicedPart = sliceSignal(signal, voicing.startSeconds, voicing.endSeconds);
   return getQuantile(measureFrameLevels(applyFilter(voicedPart, 'highPass', LOUDNESS_CUTOFF_HZ)), LOUDNESS_QUANTILE);
 }
@@ -72,7 +74,7 @@ function measurePeakAmplitude({ samples }: Signal): number {
 }
 
 /** Returns the audio of a clip: `utterance` without its silence, at the target loudness of its tone. */
-export function renderClip(utterance: Omit<Utterance, 'pitch'>): Signal {
+export function renderClip(utterance: Utterance): Signal {
   const { syllable, signal, onsetSeconds, voicing } = utterance;
   const speech = sliceSignal(signal, onsetSeconds - FADE_IN_SECONDS, voicing.endSeconds + FADE_OUT_SECONDS / 2);
   const targetLoudness = syllable.tone === NEUTRAL_TONE ? NEUTRAL_LOUDNESS_DBFS : TONED_LOUDNESS_DBFS;

@@ -12,8 +12,6 @@ export interface Voice {
   decimationFactor: number;
   /** Just below the speaker's lowest pitch. It removes DC offset and 50 Hz mains hum. */
   highPassHz: number;
-  /** In kbit/s. */
-  bitrate: 32 | 40;
   pitchRange: PitchRange;
   /** The speaker's typical pitch in Hz, at equal steps from the start to the end of voicing. */
   toneContours: Readonly<Record<Tone, readonly number[]>>;
@@ -26,8 +24,6 @@ export const FEMALE_VOICE: Voice = {
   fileNamePattern: /^([a-z]+)([1-4])\.mp3$/,
   decimationFactor: 1,
   highPassHz: 130,
-  // At 32 kbit/s, the encoder's low-pass filter removes most of this speaker's s.
-  bitrate: 40,
   pitchRange: { minimumHz: 130, maximumHz: 480 },
   toneContours: {
     1: [345, 360, 360, 360, 360, 360],
@@ -44,7 +40,6 @@ export const MALE_VOICE: Voice = {
   fileNamePattern: /^([a-z]+)([1-4])?\.mp3$/,
   decimationFactor: 2,
   highPassHz: 70,
-  bitrate: 32,
   pitchRange: { minimumHz: 70, maximumHz: 220 },
   toneContours: {
     1: [128, 128, 128, 128, 130, 130],

@@ -4,22 +4,13 @@ import path from 'node:path';
 import { groupBy } from '@tiantian/core';
 import { createMp3Encoder } from 'wasm-media-encoders';
 
-import { loadCedict } from '../sources/cedict';
-import { type Clip, getClipKey, listSpokenSyllables, writeClipCatalog } from './clipCatalog';
+import { listAttestedKeys } from './attestedKeys';
+import { type Clip, writeClipCatalog } from './clipCatalog';
 import { type ClipSource, listClipSources } from './clipSources';
 import { encodeMp3 } from './mp3';
 import { listRecordings, loadRecordings } from './recordings';
 import { readAudioCorrections, selectUtterances } from './selection';
 import { renderClip } from './utterance';
-
-/** Returns the keys of the rhotacised syllables that occur in CC-CEDICT. */
-function listErhuaKeys(): Set<string> {
-  const syllables = [...loadCedict().values()]
-    .flat()
-    .filter((entry) => entry.word.includes('儿'))
-    .flatMap((entry) => listSpokenSyllables(entry.syllables));
-  return new Set(syllables.filter((syllable) => syllable.hasErhua).map(getClipKey));
-}
 
 /** Writes one MP3 file per source, then the catalog. Only the main clip of a key has no voice in its file name. */
 export async function encodeClips(outputDirectory: string, sources: readonly ClipSource[]): Promise<void> {
@@ -28,9 +19,9 @@ export async function encodeClips(outputDirectory: string, sources: readonly Cli
   const clips: Clip[] = [];
   for (const alternatives of groupBy(sources, (source) => source.key).values()) {
     for (const [index, { key, utterance, isDerived }] of alternatives.entries()) {
-      const { name, bitrate } = utterance.voice;
+      const { name } = utterance.voice;
       const fileName = index === 0 ? `${key}.mp3` : `${key}_${name}.mp3`;
-      writeFileSync(path.join(outputDirectory, fileName), encodeMp3(encoder, renderClip(utterance), bitrate));
+      writeFileSync(path.join(outputDirectory, fileName), encodeMp3(encoder, renderClip(utterance)));
       clips.push({ key, fileName, voice: name, isDerived });
     }
   }
@@ -40,5 +31,5 @@ export async function encodeClips(outputDirectory: string, sources: readonly Cli
 /** Writes every clip and catalog.json to `outputDirectory`. docs/audio-and-font.md describes the method. */
 export async function writeClips(outputDirectory: string): Promise<void> {
   const utterances = selectUtterances(await loadRecordings(listRecordings()), readAudioCorrections());
-  await encodeClips(outputDirectory, listClipSources(utterances, listErhuaKeys()));
+  await encodeClips(outputDirectory, listClipSources(utterances, listAttestedKeys()));
 }

@@ -6,12 +6,13 @@ import { createFont, type TTF, woff2 } from 'fonteditor-core';
 import { ContentError } from '../ContentError';
 import { type FontSubset, listFontSubsets } from './fontSubsets';
 import { convertGlyph, scaleSourceUnits, UNITS_PER_EM } from './glyphs';
+import { correctOs2Coverage } from './os2Coverage';
 
 /** A subset is a Modified Version under the SIL OFL, so it must not use the Reserved Font Name "LXGW". */
 const FAMILY_NAME = 'Tiantian Kai';
 const POSTSCRIPT_NAME = 'TiantianKai-Regular';
 
-/** The line box is 1.2 em high, and its centre (360) is the median centre of the Han glyphs. */
+/** The line box is 1.2 em high, and its centre (360) matches the median centre of the Han glyphs (357). */
 const ASCENT = 960;
 const DESCENT = 240;
 
@@ -99,5 +100,7 @@ export async function buildFont(characters: ReadonlySet<string>): Promise<Buffer
   const glyphs = collectGlyphs(characters, sources);
   const [firstSource] = sources;
   if (firstSource === undefined) throw new RangeError('characters must not be empty');
-  return createFont().set(createTables(firstSource, glyphs)).write({ type: 'ttf', toBuffer: true });
+  const font = createFont().set(createTables(firstSource, glyphs)).write({ type: 'ttf', toBuffer: true });
+  correctOs2Coverage(font);
+  return font;
 }

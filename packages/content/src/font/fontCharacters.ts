@@ -7,6 +7,7 @@ import { listFontSubsets, parseUnicodeRange } from './fontSubsets';
 const PRINTABLE_ASCII = 'U+20-7e';
 const CJK_RADICALS_SUPPLEMENT = 'U+2e80-2eff';
 const CJK_STROKES = 'U+31c0-31ef';
+const PINYIN_LETTERS = 'āáǎàōóǒòēéěèīíǐìūúǔùüǖǘǚǜêńňǹḿ';
 const PUNCTUATION_AND_SYMBOLS =
   '\u3000，。、；：？！“”‘’（）《》〈〉「」『』【】〔〕［］—–…·～／％＋－＝×÷°℃〇々□①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳';
 
@@ -24,6 +25,7 @@ export const listFontCharacters = memoize((): Set<string> => {
     ...listCharacters().flatMap(listComponents),
     ...listVariantForms(),
     ...[PRINTABLE_ASCII, CJK_RADICALS_SUPPLEMENT, CJK_STROKES].flatMap(parseUnicodeRange),
+    ...PINYIN_LETTERS,
     ...PUNCTUATION_AND_SYMBOLS,
   ];
   return new Set([...listCharacters(), ...optionalCharacters.filter((character) => sourceCharacters.has(character))]);
