@@ -40,3 +40,56 @@
 丁: { add: [zhēng], reason: Used in 伐木丁丁 }
 过: { add: [guo], reason: Aspect particle in 去过 }
 谷: { add: [yù], reason: Used in 吐谷浑 }
+喔: { add: [ō], reason: Interjection of realisation }
+忒: { add: [tēi, tè], reason: Dialect adverb; used in 差忒 }
+铮: { add: [zhèng], reason: Used in 铮亮 }
+唔: { add: [ńg], reason: Interjection equivalent to 嗯 }
+俞: { add: [shù], reason: Used in acupoint names }
+嗨: { add: [hēi], reason: Interjection equivalent to 嘿 }
+呱: { add: [guǎ], reason: Used in 拉呱儿 }
+嗒: { add: [tà], reason: Used in 嗒然 }
+觑: { add: [qū], reason: Colloquial verb meaning to squint }
+蕃: { add: [fán, fān], reason: Used in 蕃茂 and as a variant of 番 }
+矜: { add: [guān], reason: Used in 矜寡孤独 in 礼记 }
+潦: { add: [lǎo], reason: Used in 潦水 }
+嗳: { add: [āi], reason: Interjection equivalent to 哎 }
+呗: { add: [bài], reason: Used in 梵呗 }
+町: { add: [tǐng], reason: Used in 町畦 }
+呷: { add: [gā], reason: Used in 呷呷 }
+徵: { add: [zhēng], reason: Used in the personal name 魏徵 }
+喏: { add: [rě], reason: Used in 唱喏 }
+裨: { add: [pí], reason: Used in 裨将 }
+隽: { add: [jùn], reason: Used in personal names }
+掸: { add: [shàn], reason: Used in 掸邦 }
+缥: { add: [piǎo], reason: Used in 缥碧 }
+崴: { add: [wēi], reason: Used in 崴嵬 }
+酢: { add: [cù], reason: Used in 酢浆草 }
+贲: { add: [bì], reason: Used in 贲临 }
+楂: { add: [chá], reason: Used in 胡楂 }
+铣: { add: [xiǎn], reason: Used in 铣铁 }
+陂: { add: [bēi, pō], reason: Used in the textbook poem 村晚 and in 陂陀 }
+隗: { add: [kuí], reason: Surname }
+孱: { add: [càn], reason: Used in 孱头 }
+噱: { add: [jué], reason: Classical verb meaning to laugh }
+钿: { add: [tián], reason: Used in 铜钿 }
+菟: { add: [tú], reason: Used in 於菟 }
+忪: { add: [zhōng], reason: Used in 怔忪 }
+苕: { add: [tiáo], reason: Used in 苕子 and the river name 苕溪 }
+呲: { add: [zī], reason: Variant of 龇 }
+膈: { add: [gè], reason: Used in 膈应 }
+掴: { add: [guó], reason: Alternative reading in 掌掴 }
+晟: { add: [shèng], reason: Used in personal names }
+繇: { add: [yáo], reason: Classical variant of 徭 and 谣 }
+伧: { add: [chen], reason: Used in 寒伧 }
+焯: { add: [zhuō], reason: Used in personal names }
+珲: { add: [huī], reason: Used in the place name 瑷珲 }
+杓: { add: [sháo], reason: Used in 杓鹬 and as a variant of 勺 }
+窨: { add: [xūn], reason: Used in 窨制 }
+莩: { add: [piǎo], reason: Variant of 殍 }
+訾: { add: [zī], reason: Surname }
+剡: { add: [yǎn], reason: Classical word meaning sharp }
+镝: { add: [dí], reason: Used in 鸣镝 }
+坻: { add: [chí], reason: Used in 宛在水中坻 in 诗经 }
+溱: { add: [zhēn], reason: Used in the river name 溱水 }
+跐: { add: [cǐ], reason: Dialect verb meaning to step on }
+嘚: { add: [dè], reason: Used in 嘚瑟 }
