@@ -35,7 +35,7 @@ function listPeriodPositions(contour: readonly number[]): number[] {
   return positions;
 }
 
-/** Adds two source periods to `output` at each position. The first are centred on a pulse, and the rest keep its phase. */
+/** Adds two source periods to `output` at each position. The first pair is centred on a pulse and sets the phase. */
 function addPeriods(output: Float32Array, source: Utterance, positions: readonly number[]): void {
   const { samples, sampleRate } = source.signal;
   let previousIndex: number | null = null;

@@ -45,13 +45,15 @@ function listCandidates({ samples, sampleRate }: Signal, seconds: number, range:
   const startIndex = Math.round(seconds * sampleRate - (windowLength + lastLag) / 2);
   if (startIndex < 0 || startIndex + windowLength + lastLag > samples.length) return [];
 
-  const correlateLags = (leftLag: number, rightLag: number): number =>
-    getDotProduct(samples, startIndex + leftLag, samples, startIndex + rightLag, windowLength);
-  const energy = correlateLags(0, 0);
+  const correlateAtLag = (lag: number): number =>
+    getDotProduct(samples, startIndex, samples, startIndex + lag, windowLength);
+  const energy = correlateAtLag(0);
+  let laggedEnergy = getDotProduct(samples, startIndex + firstLag, samples, startIndex + firstLag, windowLength);
   const candidates: Candidate[] = [];
   let [before, peak] = [Infinity, Infinity];
   for (let lag = firstLag; lag <= lastLag; lag += 1) {
-    const after = correlateLags(0, lag) / Math.sqrt(energy * correlateLags(lag, lag));
+    const after = correlateAtLag(lag) / Math.sqrt(energy * laggedEnergy);
+    laggedEnergy += (samples[startIndex + lag + windowLength] ?? 0) ** 2 - (samples[startIndex + lag] ?? 0) ** 2;
     if (peak > 0 && peak > before && peak >= after) {
       const offset = (before - after) / (2 * (before - 2 * peak + after));
       const frequencyHz = sampleRate / (lag - 1 + offset);

@@ -46,7 +46,7 @@ const BURST_MARGIN_DB = 9;
 /** Caps the noise floor below the loudest frame, for a recording that has no silence. */
 const MINIMUM_FRICATION_RANGE_DB = 24;
 
-/** Returns the last true index that `step` reaches from `startIndex` across at most `maximumGap` false ones at a time. */
+/** Returns the last true index that `step` reaches from `startIndex` across gaps of up to `maximumGap`. */
 function findRunEnd(flags: readonly boolean[], startIndex: number, step: 1 | -1, maximumGap: number): number {
   let endIndex = startIndex;
   for (let index = startIndex; Math.abs(index - endIndex) <= maximumGap + 1; index += step) {
@@ -55,7 +55,7 @@ function findRunEnd(flags: readonly boolean[], startIndex: number, step: 1 | -1,
   return endIndex;
 }
 
-/** Returns the voiced part of a syllable. `voiceBand` is the recording after a low-pass filter that removes frication. */
+/** Returns the voiced part of a syllable. `voiceBand` is the recording with its frication filtered out. */
 export function findVoicedInterval(voiceBand: Signal): Interval {
   const levels = measureFrameLevels(voiceBand);
   const peakLevel = Math.max(...levels);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { classifyTone, findDefect } from './defects';
+import { findDefect } from './defects';
 import { deriveErhua } from './erhua';
 import { deriveNeutralTone } from './neutralTone';
 import { getSemitoneInterval } from './pitch';

@@ -18,7 +18,7 @@ function listVariantForms(): string[] {
   return rows.map((row) => row.form);
 }
 
-/** Returns exactly the characters that kaiti.ttf has a glyph for. `writeFont` throws if the source lacks any of them. */
+/** Returns exactly the characters that kaiti.ttf has a glyph for. `writeFont` throws if the source lacks one. */
 export const listFontCharacters = memoize((): Set<string> => {
   const sourceCharacters = new Set(listFontSubsets().flatMap((subset) => subset.characters));
   const optionalCharacters = [

@@ -10,7 +10,7 @@ const SOURCE_UNITS_PER_EM = 2048;
 
 /**
  * Left side bearings of the marks that are proportional in the source and one em wide in Chinese text. The quotation
- * marks use the values of the source's `fwid` alternates, which React Native cannot select. The middle dot is centred.
+ * marks use the values of the source's unencoded full-width alternates. The middle dot is centred.
  */
 const FULL_WIDTH_BEARINGS: Readonly<Record<string, number>> = { '“': 673, '”': 64, '‘': 789, '’': 78, '·': 406 };
 
