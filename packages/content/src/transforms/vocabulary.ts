@@ -1,6 +1,11 @@
-import { joinSyllables, listHanCharacters } from '@tiantian/core';
+import { groupBy, joinSyllables, listHanCharacters } from '@tiantian/core';
 
-import { type FiledReading, getWordSyllables } from '../pinyin/wordPinyin';
+import { getRequired } from '../getRequired';
+import type { PinyinDictionary } from '../pinyin/annotateText';
+import { createReadingLookup } from '../pinyin/characterReadings';
+import { createSegmenter } from '../pinyin/segmenter';
+import { listStandardPronunciations } from '../pinyin/standardPronunciations';
+import { type Mention, resolveMentions } from '../pinyin/wordPinyin';
 import { loadWordCounts } from '../sources/frequency';
 import type { Lexicon, WordEntry } from '../sources/lexicon';
 import type { MarkedText } from '../sources/markedText';
@@ -36,29 +41,38 @@ function rankWords(words: VocabularyWord[]): VocabularyWord[] {
     .map(({ word }) => word);
 }
 
+/** Headwords come first, so a mention that fits several pronunciations refers to the word's first entry. */
+function listMentions({ words, characters }: Lexicon): Mention[] {
+  const unfiledWords = [
+    ...words.map(({ word }) => word),
+    ...words.flatMap(({ synonyms, antonyms }) => [...synonyms, ...antonyms]),
+  ];
+  const exampleWords = characters.flatMap(({ character, readings }) =>
+    readings.flatMap(({ pinyin, senses }) =>
+      senses.flatMap((sense) => sense.words).map((word) => ({ word, filedReading: { character, pinyin } })),
+    ),
+  );
+  return [...unfiledWords.map((word) => ({ word, filedReading: null })), ...exampleWords];
+}
+
 /** Collects every word that the lexicon mentions. No other word enters the database. */
 export function collectVocabulary(lexicon: Lexicon): Vocabulary {
+  const dictionary: PinyinDictionary = {
+    segmentText: createSegmenter([]),
+    listPronunciations: listStandardPronunciations,
+    listReadings: createReadingLookup(lexicon),
+  };
   const wordByKey = new Map<string, VocabularyWord>();
   const wordByMention = new Map<MarkedText, VocabularyWord>();
-
-  function addMention(mention: MarkedText, filedReadings: FiledReading[]): VocabularyWord {
-    const syllables = getWordSyllables(mention, filedReadings);
-    const pinyin = joinSyllables(syllables);
-    const key = `${mention.text} ${pinyin}`;
-    const word = wordByKey.get(key) ?? { text: mention.text, syllables, pinyin, entry: null };
-    wordByKey.set(key, word);
-    wordByMention.set(mention, word);
-    return word;
-  }
-
-  for (const entry of lexicon.words) {
-    addMention(entry.word, []).entry = entry;
-    for (const mention of [...entry.synonyms, ...entry.antonyms]) addMention(mention, []);
-  }
-  for (const { character, readings } of lexicon.characters) {
-    for (const { pinyin, senses } of readings) {
-      for (const mention of senses.flatMap((sense) => sense.words)) addMention(mention, [{ character, pinyin }]);
+  for (const [text, mentions] of groupBy(listMentions(lexicon), ({ word }) => word.text)) {
+    for (const [mention, syllables] of resolveMentions(text, mentions, dictionary)) {
+      const pinyin = joinSyllables(syllables);
+      const key = `${text} ${pinyin}`;
+      const word = wordByKey.get(key) ?? { text, syllables, pinyin, entry: null };
+      wordByKey.set(key, word);
+      wordByMention.set(mention.word, word);
     }
   }
+  for (const entry of lexicon.words) getRequired(wordByMention, entry.word).entry = entry;
   return { words: rankWords([...wordByKey.values()]), wordByMention };
 }

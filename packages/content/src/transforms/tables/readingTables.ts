@@ -2,6 +2,7 @@ import { getCharId, groupBy, listHanCharacters, parseSyllable } from '@tiantian/
 
 import { type ClipCatalog, findSyllableClip } from '../../audio/clipCatalog';
 import { getRequired } from '../../getRequired';
+import { restoreFullTone } from '../../pinyin/baseReadings';
 import { getTextPinyin } from '../../pinyin/textPinyin';
 import { isFormOfReading } from '../../pinyin/wordPronunciations';
 import type { LexiconReading, LexiconSense } from '../../sources/lexicon';
@@ -31,9 +32,11 @@ function listOccurrences(word: VocabularyWord): Occurrence[] {
   }));
 }
 
-function findBaseReading(readings: LexiconReading[], { character, syllable }: Occurrence): LexiconReading | undefined {
+function findBaseReading(readings: LexiconReading[], occurrence: Occurrence): LexiconReading | undefined {
+  const { character, syllable, word } = occurrence;
+  const fullSyllable = restoreFullTone(word.text, character, syllable);
   return (
-    readings.find(({ pinyin }) => pinyin === syllable) ??
+    readings.find(({ pinyin }) => pinyin === fullSyllable) ??
     readings.find(({ pinyin }) => isFormOfReading(character, syllable, pinyin))
   );
 }
