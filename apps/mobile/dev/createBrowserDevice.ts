@@ -15,14 +15,17 @@ const inMemoryDatabaseFile: DatabaseFile = {
   delete: () => Promise.resolve(),
 };
 
+function hasUrlParameter(name: string): boolean {
+  return new URLSearchParams(window.location.search).has(name);
+}
+
 /** The URL parameters `muted` and `noMailApp` simulate those states of a phone. */
 export function createBrowserDevice(): Device {
-  const parameters = new URLSearchParams(window.location.search);
-  const device = createDevice(inMemoryDatabaseFile, { isMuted: () => Promise.resolve(parameters.has('muted')) });
+  const device = createDevice(inMemoryDatabaseFile, { isMuted: () => Promise.resolve(hasUrlParameter('muted')) });
   return {
     ...device,
     urlOpener: {
-      canOpenURL: () => Promise.resolve(!parameters.has('noMailApp')),
+      canOpenURL: () => Promise.resolve(!hasUrlParameter('noMailApp')),
       openURL: (url) => device.urlOpener.openURL(url),
     },
   };

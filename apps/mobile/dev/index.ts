@@ -1,4 +1,6 @@
 // The development entry. It runs the real app, with stand-ins for what Expo Go and a browser lack.
+import './browser.css';
+
 import { Platform } from 'react-native';
 
 import { registerApp } from '../src/registerApp';

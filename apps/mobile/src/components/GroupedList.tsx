@@ -48,14 +48,18 @@ export function StaticRow({ style, ...viewProps }: ViewProps): ReactElement {
 
 export type LinkRowProps = Omit<PressableProps, 'children' | 'style'>;
 
+export function PressableRow(props: PropsWithChildren<LinkRowProps>): ReactElement {
+  const styles = useStyles();
+  return <Pressable role="button" {...props} style={({ pressed }) => [styles.row, pressed && styles.pressedRow]} />;
+}
+
 /** A row that leads somewhere, marked by a trailing arrow. */
 export function LinkRow({ children, ...props }: PropsWithChildren<LinkRowProps>): ReactElement {
-  const styles = useStyles();
   return (
-    <Pressable role="button" {...props} style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}>
+    <PressableRow {...props}>
       {children}
       <ThemedIcon icon={ChevronRight} color="foregroundMuted" size={18} />
-    </Pressable>
+    </PressableRow>
   );
 }
 

@@ -71,7 +71,13 @@ export function InkCanvas({ size, strokes = NO_STROKES, onStroke }: InkCanvasPro
 
   return (
     <GestureDetector gesture={gesture}>
-      <View accessible aria-label={handwriting.canvas} collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        testID="ink-canvas"
+        accessible
+        aria-label={handwriting.canvas}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
         <Svg width={size} height={size} style={styles.ink}>
           <G
             fill="none"

@@ -15,7 +15,7 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View testID="screen" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.column}>{children}</View>
     </View>
   );

@@ -9,6 +9,8 @@ import { ThemedText } from './ThemedText';
 import { Tianzige } from './Tianzige';
 
 export const MIN_STROKE_STEP_SIZE = 52;
+/** A longer stroke name goes on its own line, so that it does not break in the middle. */
+const MAX_INLINE_NAME_LENGTH = 3;
 
 interface StrokeStepProps {
   strokeData: StrokeData;
@@ -27,6 +29,7 @@ export const StrokeStep = memo(function StrokeStep({
   const styles = useStyles();
   const { colors } = useTheme();
   const { strokes, strokeTypes } = strokeData;
+  const name = strokeTypes[strokeIndex] ?? '';
   const shapes = (
     <>
       <Path d={strokes.slice(0, strokeIndex).join('')} fill={colors.foreground} />
@@ -45,7 +48,7 @@ export const StrokeStep = memo(function StrokeStep({
         isCentered
         style={styles.caption}
       >
-        {`${strokeIndex + 1} ${strokeTypes[strokeIndex]}`}
+        {[strokeIndex + 1, name].join(name.length > MAX_INLINE_NAME_LENGTH ? '\n' : ' ')}
       </ThemedText>
     </View>
   );
@@ -60,5 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
     height: '100%',
     width: '100%',
   },
-  caption: { marginHorizontal: -4 },
+  caption: { marginHorizontal: -7 },
 }));

@@ -34,6 +34,8 @@ export function ThemedText({
       {...textProps}
       style={[
         {
+          // Nested in bold text, a bundled font would inherit a weight that it lacks.
+          fontWeight: 'normal',
           ...variantStyle,
           color: colors[color],
           fontSize: variantStyle.fontSize * scale,

@@ -3,30 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../theme/ThemeContext';
+import { STROKE_TRANSFORM, VIEW_BOX_SIZE } from './gridCoordinates';
 
-/** The side of the stroke data's coordinate box. */
-const STROKE_BOX_SIZE = 1024;
-/** The stroke data's y axis points up from this baseline. */
-const STROKE_BASELINE = 900;
-/** Space between the stroke box and the frame, in stroke units. */
-const MARGIN = 56;
-const VIEW_BOX_SIZE = STROKE_BOX_SIZE + 2 * MARGIN;
 const VIEW_BOX = `0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`;
-const STROKE_TRANSFORM = `translate(${MARGIN}, ${MARGIN + STROKE_BASELINE}) scale(1, -1)`;
 const CENTER_LINES = `M0 ${VIEW_BOX_SIZE / 2}H${VIEW_BOX_SIZE}M${VIEW_BOX_SIZE / 2} 0V${VIEW_BOX_SIZE}`;
 const LARGE_GRID_SIZE = 100;
-
-/** Converts a point in stroke coordinates to pixels in a grid of `size`. */
-export function toGridPoint([x = 0, y = 0]: readonly number[], size: number): [number, number] {
-  const scale = size / VIEW_BOX_SIZE;
-  return [(x + MARGIN) * scale, (MARGIN + STROKE_BASELINE - y) * scale];
-}
-
-/** Inverse of `toGridPoint`. */
-export function toStrokePoint([x = 0, y = 0]: readonly number[], size: number): [number, number] {
-  const scale = VIEW_BOX_SIZE / size;
-  return [x * scale - MARGIN, MARGIN + STROKE_BASELINE - y * scale];
-}
 
 interface TianzigeProps extends PropsWithChildren {
   size: number;
@@ -54,6 +35,7 @@ export function Tianzige({ size, shapes, children }: TianzigeProps): ReactElemen
           strokeWidth={frameWidth}
         />
         <Path
+          testID="grid-lines"
           d={CENTER_LINES}
           stroke={colors.gridLine}
           strokeWidth={frameWidth / 2}

@@ -8,7 +8,7 @@ export const LIGHT_PALETTE = {
   border: '#3D3229',
   borderMuted: '#D8D2C2',
   divider: '#EAE8DF',
-  shadow: '#DCD8D0',
+  shadow: '#3D32292B',
   backdrop: '#1F1E1D80',
   primary: '#A1502F',
   onPrimary: '#FFFFFF',
@@ -32,7 +32,7 @@ export const LIGHT_PALETTE = {
   strokeModeContainer: '#F8EDD0',
   success: '#4F6737',
   successContainer: '#E9EFDD',
-  switchThumb: '#FFFFFF',
+  switchTrack: '#989182',
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -48,7 +48,7 @@ export const DARK_PALETTE: Palette = {
   border: '#8C8070',
   borderMuted: '#4A4238',
   divider: '#37312A',
-  shadow: '#0E0C0A',
+  shadow: '#00000080',
   backdrop: '#000000A6',
   primary: '#EE9B76',
   onPrimary: '#1B1815',
@@ -71,7 +71,7 @@ export const DARK_PALETTE: Palette = {
   strokeModeContainer: '#3A2F16',
   success: '#B2CB90',
   successContainer: '#2A3320',
-  switchThumb: '#F4EFE4',
+  switchTrack: '#8C8070',
 };
 
 /** Colours by sprite symbol. The mascot is the same in both themes. */

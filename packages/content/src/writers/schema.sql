@@ -44,6 +44,7 @@ CREATE TABLE Syllable (
   pinyin TEXT NOT NULL,
   audioFile TEXT,
   sampleChar TEXT NOT NULL,
+  sampleLevel INTEGER,
   PRIMARY KEY (pinyinPlain, tone)
 ) WITHOUT ROWID;
 
@@ -105,7 +106,7 @@ CREATE TABLE RadicalForm (
   strokeCount INTEGER NOT NULL,
   standardCharacterCount INTEGER NOT NULL
 );
-CREATE INDEX RadicalFormByStrokeCount ON RadicalForm (strokeCount, radicalId);
+CREATE INDEX RadicalFormByStrokeCount ON RadicalForm (strokeCount, standardCharacterCount DESC);
 
 CREATE TABLE RadicalIndex (
   charId INTEGER NOT NULL REFERENCES Character,

@@ -29,7 +29,7 @@ export interface ContentRepo {
   /** The first reading of each known character, in the order of `charIds`. */
   getSummaries(charIds: readonly number[], limit?: number): Promise<CharacterSummary[]>;
   getMaxStrokeCount(): Promise<number>;
-  /** Sorted by stroke count, then radical index. */
+  /** Sorted by stroke count, then with the radicals that index the most standard characters first. */
   listRadicals(): Promise<RadicalForm[]>;
   /** Sorted by letters, then tone. */
   listSyllables(): Promise<TonedSyllable[]>;

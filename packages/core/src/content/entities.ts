@@ -107,6 +107,7 @@ export interface TonedSyllable {
   audioFile: string | null;
   /** The most frequent character whose main reading this is. */
   sampleChar: string;
+  sampleLevel: Level;
 }
 
 export interface WordSummary {

@@ -33,7 +33,11 @@ export function CharacterOverview({
   const preferredSize = Math.min(contentWidth * 0.53, MAX_GRID_SIZE) * useTheme().contentScale;
   const gridSize = Math.round(Math.min(preferredSize, contentWidth - GAP - MIN_BUTTON_WIDTH));
   const readingCards = character.readings.map((reading) => (
-    <PronunciationCard key={reading.id} utterance={createSyllableUtterance(reading)} style={styles.button} />
+    <PronunciationCard
+      key={reading.id}
+      utterance={createSyllableUtterance(reading)}
+      style={[styles.button, character.readings.length === 1 && styles.onlyReading]}
+    />
   ));
 
   return (
@@ -67,4 +71,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP },
   buttons: { flex: 1, gap: 10 },
   button: { flexGrow: 1 },
+  onlyReading: { flexDirection: 'column', flexGrow: 4, gap: 2, justifyContent: 'center' },
 });

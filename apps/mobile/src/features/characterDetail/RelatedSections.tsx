@@ -14,7 +14,7 @@ import { useStrings } from '../../locales/LocaleContext';
 import type { Content } from '../../services/createContentStore';
 import { useContentQuery } from '../../services/useContentQuery';
 
-const PREVIEW_COUNTS = { words: 6, idioms: 2 };
+const PREVIEW_COUNTS = { words: 4, idioms: 2 };
 
 interface RelatedEntries {
   compounds: Compound[];
@@ -26,12 +26,9 @@ interface RelatedEntries {
 function selectPreview(character: Character, compounds: Compound[], count: number): Compound[] {
   const definitions = character.readings.flatMap((reading) => reading.definitions);
   const exampleWords = new Set(definitions.flatMap((definition) => definition.compounds.map(({ text }) => text)));
-  const groups = [...groupBy(compounds, (compound) => compound.readingPinyin).values()];
-  return groups.flatMap((group) =>
-    group
-      .sort((left, right) => Number(exampleWords.has(left.word)) - Number(exampleWords.has(right.word)))
-      .slice(0, Math.ceil(count / groups.length)),
-  );
+  const newCompounds = compounds.filter(({ word }) => !exampleWords.has(word));
+  const groups = groupBy(newCompounds.length > 0 ? newCompounds : compounds, (compound) => compound.readingPinyin);
+  return [...groups.values()].flatMap((group) => group.slice(0, Math.ceil(count / groups.size)));
 }
 
 function CompoundSection({

@@ -34,7 +34,7 @@ export function ResultView({
   const closeDialog = (): void => setIsNamingList(false);
 
   return (
-    <ScrollBody>
+    <ScrollBody contentContainerStyle={styles.body}>
       <CompletionCard
         title={hasMisses ? dictation.finished : dictation.allCorrect}
         message={dictation.score(state.items.length - missedItems.length, state.items.length)}
@@ -67,7 +67,6 @@ export function ResultView({
         icon={Check}
         variant={hasMisses ? 'secondary' : 'primary'}
         onPress={() => navigation.goBack()}
-        style={styles.done}
       />
       {isNamingList && !savedList && (
         <Dialog title={saved.newList} onClose={closeDialog}>
@@ -83,4 +82,4 @@ export function ResultView({
   );
 }
 
-const styles = StyleSheet.create({ done: { marginTop: 'auto' } });
+const styles = StyleSheet.create({ body: { gap: 16, justifyContent: 'center' } });

@@ -38,7 +38,10 @@ export function SetupView({ items, paceControl, onStart }: SetupViewProps): Reac
     <ScrollBody>
       <View style={styles.introduction}>
         <Mascot pose="idle" size={120} />
-        <ThemedText variant="kaiti" isCentered>
+        <ThemedText variant="kaitiMedium" isCentered>
+          {dictation.readyPrompt}
+        </ThemedText>
+        <ThemedText color="foregroundMuted" isCentered>
           {dictation.intro(audibleItems.length)}
         </ThemedText>
         {skippedHeadwords.length > 0 && (
@@ -57,5 +60,5 @@ export function SetupView({ items, paceControl, onStart }: SetupViewProps): Reac
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', flexGrow: 1, gap: 14, justifyContent: 'center' },
+  introduction: { alignItems: 'center', flexGrow: 1, gap: 10, justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { type CharacterSummary, MAX_HANDWRITING_STROKES, type Polyline, recogniz
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ActionButton } from '../../components/buttons';
 import { QueryResult } from '../../components/ContentBoundary';
@@ -16,6 +16,8 @@ import { useCanvasSize } from '../../components/useCanvasSize';
 import { useStrings } from '../../locales/LocaleContext';
 import type { Content } from '../../services/createContentStore';
 import { useContentQuery } from '../../services/useContentQuery';
+import { CORNER_RADIUS, OUTLINE_WIDTH } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/ThemeContext';
 
 const CANDIDATE_COUNT = 10;
 /** The header, prompt, one row of candidates and the buttons. */
@@ -34,6 +36,7 @@ function getPromptKey(strokeCount: number): 'emptyPrompt' | 'candidatesPrompt' |
 }
 
 export function HandwritingScreen(): ReactElement {
+  const styles = useStyles();
   const { handwriting } = useStrings();
   const { tileWidth } = useGlyphTileColumns();
   const canvasSize = useCanvasSize(RESERVED_HEIGHT);
@@ -54,6 +57,10 @@ export function HandwritingScreen(): ReactElement {
             {(candidates) => (
               <ScrollView>
                 <WrappingRow testID="candidates">
+                  {candidates.length === 0 &&
+                    Array.from({ length: CANDIDATE_COUNT }, (_, index) => (
+                      <View key={index} style={[styles.emptySlot, { width: tileWidth }]} />
+                    ))}
                   {candidates.map((candidate, index) => (
                     <CharacterTile
                       key={index}
@@ -93,8 +100,15 @@ export function HandwritingScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  emptySlot: {
+    borderColor: colors.divider,
+    borderRadius: CORNER_RADIUS,
+    borderStyle: 'dashed',
+    borderWidth: OUTLINE_WIDTH,
+    height: 73,
+  },
   flexible: { flex: 1 },
   canvas: { alignItems: 'center' },
   buttons: { flexDirection: 'row', gap: 10 },
-});
+}));

@@ -30,7 +30,8 @@ export function SavedItemList({ list }: { list: SavedList }): ReactElement {
       data={list.items}
       keyExtractor={getHeadword}
       renderItem={({ item, index }) => (
-        <SavedItemRow headword={getHeadword(item)} onRemove={() => removeItem(item, index)} />
+        // The key resets the swipe offset and the loaded summary when the list recycles a row.
+        <SavedItemRow key={getHeadword(item)} headword={getHeadword(item)} onRemove={() => removeItem(item, index)} />
       )}
       // Otherwise an item added at the front stays above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,6 @@
 import { type CharacterSummary, getCharId, isSingleCharacter, toWordSummary, type WordSummary } from '@tiantian/core';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { PlainButton } from '../../components/buttons';
@@ -32,11 +31,15 @@ async function loadSummary({ repo }: Content, headword: string): Promise<Summary
   return (await repo.getWords([headword])).map(toWordSummary)[0];
 }
 
-function EntryRow({ headword, onRemove }: SavedItemRowProps): ReactElement {
+function EntryRow({ headword, onRemove, isOpen }: SavedItemRowProps & { isOpen: boolean }): ReactElement {
   const { saved } = useStrings();
   const query = useContentQuery(loadSummary, headword);
   const summary = (query.status === 'ready' ? query.data : undefined) ?? createBareSummary(headword);
-  const rowProps = { accessibilityActions: [{ name: 'remove', label: saved.remove }], onAccessibilityAction: onRemove };
+  const rowProps = {
+    disabled: isOpen,
+    accessibilityActions: [{ name: 'remove', label: saved.remove }],
+    onAccessibilityAction: onRemove,
+  };
   return 'char' in summary ? (
     <CharacterRow summary={summary} {...rowProps} />
   ) : (
@@ -48,6 +51,8 @@ function EntryRow({ headword, onRemove }: SavedItemRowProps): ReactElement {
 export function SavedItemRow({ headword, onRemove }: SavedItemRowProps): ReactElement {
   const styles = useStyles();
   const { saved } = useStrings();
+  // A tap on an open row closes it instead of opening the entry.
+  const [isOpen, setIsOpen] = useState(false);
 
   function renderRemoveButton(): ReactElement {
     return (
@@ -60,14 +65,18 @@ export function SavedItemRow({ headword, onRemove }: SavedItemRowProps): ReactEl
     );
   }
 
-  // The key resets the swipe offset and the loaded summary when the list recycles this row.
   return (
-    <View key={headword}>
-      <Swipeable renderRightActions={renderRemoveButton} overshootRight={false}>
-        <EntryRow headword={headword} onRemove={onRemove} />
+    <>
+      <Swipeable
+        renderRightActions={renderRemoveButton}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsOpen(true)}
+        onSwipeableClose={() => setIsOpen(false)}
+      >
+        <EntryRow headword={headword} onRemove={onRemove} isOpen={isOpen} />
       </Swipeable>
       <RowSeparator />
-    </View>
+    </>
   );
 }
 

@@ -61,7 +61,11 @@ export function SavedScreen(): ReactElement {
     return (
       <Screen>
         <TabHeader title={strings.tabs.saved} />
-        <FailureView title={strings.notices.readFailed} onRetry={() => void userStore.synchronize()} />
+        <FailureView
+          title={strings.failures.savedTitle}
+          hint={strings.failures.savedHint}
+          onRetry={() => void userStore.synchronize()}
+        />
       </Screen>
     );
   }

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { LinkRow, StaticRow } from '../../components/GroupedList';
+import { LinkRow, PressableRow, StaticRow } from '../../components/GroupedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ThemedIcon } from '../../components/ThemedIcon';
 import { ThemedText } from '../../components/ThemedText';
-import { useTheme } from '../../theme/ThemeContext';
+import { createThemedStyles } from '../../theme/ThemeContext';
 
 interface RowLabelProps {
   icon: LucideIcon;
@@ -14,6 +14,7 @@ interface RowLabelProps {
 }
 
 function RowLabel({ icon, label }: RowLabelProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.label}>
       <ThemedIcon icon={icon} color="foregroundMuted" />
@@ -32,6 +33,7 @@ export function ChoiceRow<Value extends string>({
   icon,
   ...control
 }: ValueProps<Value> & { options: Record<Value, string> }): ReactElement {
+  const styles = useStyles();
   return (
     <StaticRow style={styles.choiceRow}>
       <RowLabel icon={icon} label={control.label} />
@@ -40,20 +42,16 @@ export function ChoiceRow<Value extends string>({
   );
 }
 
+/** The whole row is the touch target. */
 export function SwitchRow({ icon, label, value, onChange }: ValueProps<boolean>): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
-    <StaticRow>
+    <PressableRow role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)}>
       <RowLabel icon={icon} label={label} />
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        thumbColor={colors.switchThumb}
-        trackColor={{ false: colors.strokePending, true: colors.primary }}
-        ios_backgroundColor={colors.strokePending}
-      />
-    </StaticRow>
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <View style={styles.thumb} />
+      </View>
+    </PressableRow>
   );
 }
 
@@ -65,10 +63,13 @@ export function ActionRow({ icon, label, onPress }: RowLabelProps & { onPress: (
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   // On a shared line the label takes nearly all the free space; alone on its line, the control takes all of it.
   label: { alignItems: 'center', flexDirection: 'row', flexGrow: 1000, flexShrink: 1, gap: 14, minHeight: 40 },
   labelText: { flexShrink: 1 },
   choiceRow: { flexWrap: 'wrap' },
   choices: { flexBasis: 216, flexGrow: 1 },
-});
+  track: { alignItems: 'flex-start', backgroundColor: colors.switchTrack, borderRadius: 16, padding: 3, width: 52 },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { backgroundColor: colors.onPrimary, borderRadius: 13, height: 26, width: 26 },
+}));

@@ -19,7 +19,7 @@ import { MascotPrompt } from '../../components/mascot/MascotPrompt';
 import { FixedBody, ScrollBody } from '../../components/Screen';
 import { WrappingRow } from '../../components/Section';
 import { MIN_STROKE_STEP_SIZE, StrokeStep } from '../../components/StrokeStep';
-import { toStrokePoint } from '../../components/Tianzige';
+import { toStrokePoint } from '../../components/gridCoordinates';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCanvasSize } from '../../components/useCanvasSize';
 import type { Strings } from '../../locales/en';

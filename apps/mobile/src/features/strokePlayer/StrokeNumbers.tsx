@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '../../components/ThemedText';
-import { toGridPoint } from '../../components/Tianzige';
+import { toGridPoint } from '../../components/gridCoordinates';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { positionStrokeNumbers } from './positionStrokeNumbers';
 

@@ -25,14 +25,23 @@ export function createAudioOutput(): AudioOutput {
         if ('error' in status && status.error) onEnd('failed');
         else if (status.didJustFinish) onEnd('finished');
       });
-      playlist.play();
-      return () => {
+
+      function unloadPlaylist(): void {
         subscription.remove();
         playlist.pause();
         // `destroy` only unregisters the playlist; `release` frees the native player.
         playlist.destroy();
         playlist.release();
-      };
+      }
+
+      try {
+        playlist.play();
+      } catch (error) {
+        // iOS throws if it cannot activate the audio session, for example during a call.
+        unloadPlaylist();
+        throw error;
+      }
+      return unloadPlaylist;
     },
   };
 }

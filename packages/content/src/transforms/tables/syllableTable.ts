@@ -24,7 +24,14 @@ export function createSyllableTable(entries: ResolvedEntry[], clips: ClipCatalog
   return {
     Syllable: bestSamples.map(({ character, pinyin }) => {
       const { plain, tone } = parseSyllable(pinyin);
-      return { pinyinPlain: plain, tone, pinyin, audioFile: findSyllableClip(clips, pinyin), sampleChar: character };
+      return {
+        pinyinPlain: plain,
+        tone,
+        pinyin,
+        audioFile: findSyllableClip(clips, pinyin),
+        sampleChar: character,
+        sampleLevel: loadStandardLevels().get(character) ?? null,
+      };
     }),
   };
 }

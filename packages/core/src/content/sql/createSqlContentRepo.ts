@@ -74,13 +74,14 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
 
     listRadicals: () =>
       database.getAllAsync(
-        'SELECT radicalId, form, name, strokeCount, standardCharacterCount FROM RadicalForm ORDER BY strokeCount, radicalId',
+        `SELECT radicalId, form, name, strokeCount, standardCharacterCount FROM RadicalForm
+         ORDER BY strokeCount, standardCharacterCount DESC`,
         [],
       ),
 
     listSyllables: () =>
       database.getAllAsync(
-        'SELECT pinyin, pinyinPlain, tone, audioFile, sampleChar FROM Syllable ORDER BY pinyinPlain, tone',
+        'SELECT pinyin, pinyinPlain, tone, audioFile, sampleChar, sampleLevel FROM Syllable ORDER BY pinyinPlain, tone',
         [],
       ),
 

@@ -32,12 +32,13 @@ function SyllableGroup({ pinyinPlain, variants }: { pinyinPlain: string; variant
         <ThemedIcon icon={ChevronRight} color="pinyinMode" />
       </PlainButton>
       <WrappingRow>
-        {variants.map(({ pinyin, tone, sampleChar }) => (
+        {variants.map(({ pinyin, tone, sampleChar, sampleLevel }) => (
           <GlyphTile
             key={tone}
             glyph={sampleChar}
             pinyin={pinyin}
             width={tileWidth}
+            emphasis={sampleLevel === 1 ? 'normal' : 'muted'}
             onPress={() => navigation.navigate('SyllableCharacters', { pinyinPlain, tone })}
           />
         ))}

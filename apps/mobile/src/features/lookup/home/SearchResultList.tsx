@@ -59,7 +59,9 @@ function Results({ results, onComplete }: CompletionProps & { results: SearchRes
 
   if (queryKind === 'empty') return null;
   if (queryKind === 'tooLong')
-    return <StatusView pose="notFound" title={search.tooLong(MAX_QUERY_LENGTH)} isTopAligned />;
+    return (
+      <StatusView pose="notFound" title={search.tooLong} hint={search.tooLongHint(MAX_QUERY_LENGTH)} isTopAligned />
+    );
   if (items.length === 0 && completions.length === 0) {
     return <StatusView pose="notFound" title={search.noMatch} hint={search.noMatchHint} isTopAligned />;
   }
