@@ -29,7 +29,7 @@ export { simplifyPolyline } from './geometry/simplify';
 export * from './handwriting/embedding';
 export * from './handwriting/handwritingIndex';
 export * from './handwriting/normalizeStrokes';
-export * from './handwriting/orientationFeatures';
+export * from './handwriting/features';
 export * from './handwriting/recognizeCharacter';
 export { encodeStroke } from './handwriting/strokeDescriptor';
 export * from './dictation/dictationItems';

@@ -1,42 +1,18 @@
 import { computeCentroid, mapPoints, type Point, type Polyline, simplifyPolyline } from '@tiantian/core';
 
-import { perturbStrokes } from './strokeEdits';
+import { type AffineLimits, createAffineMap, sampleSymmetric } from './affineMap';
+import { joinNearbyStrokes, perturbStrokes } from './strokeEdits';
 
 // Lengths are in stroke-data units, in which a character is about 800 wide.
-const MAX_SIMPLIFY_TOLERANCE = 60;
-const MAX_STROKE_OFFSET = 45;
-const MAX_STROKE_SCALING = 0.3;
-const MAX_STROKE_SHEAR = 0.2;
-const MAX_CHARACTER_SCALING = 0.2;
-const MAX_CHARACTER_SHEAR = 0.18;
+const STROKE_LIMITS: AffineLimits = { offset: 45, scaling: 0.3, shear: 0.2 };
+const CHARACTER_LIMITS: AffineLimits = { offset: 0, scaling: 0.2, shear: 0.18 };
+/** Large enough to remove the hooks and curves of a brush stroke. */
+const MAX_SIMPLIFY_TOLERANCE = 90;
 const MAX_WAVE_AMPLITUDE = 60;
+/** In radians per unit: at most one period across the character. */
 const MAX_WAVE_NUMBER = 0.007;
+const CURSIVE_PROBABILITY = 0.3;
 const PERTURBATION_PROBABILITY = 0.4;
-
-/** Returns a uniform random number between −`limit` and `limit`. */
-export function sampleSymmetric(limit: number, random: () => number): number {
-  return (2 * random() - 1) * limit;
-}
-
-function createAffineMap(
-  center: Point,
-  maxScaling: number,
-  maxShear: number,
-  maxOffset: number,
-  random: () => number,
-): (point: Point) => Point {
-  const scaleX = 1 + sampleSymmetric(maxScaling, random);
-  const scaleY = 1 + sampleSymmetric(maxScaling, random);
-  const shearX = sampleSymmetric(maxShear, random);
-  const shearY = sampleSymmetric(maxShear, random);
-  const targetX = center[0] + sampleSymmetric(maxOffset, random);
-  const targetY = center[1] + sampleSymmetric(maxOffset, random);
-  return (point) => {
-    const x = point[0] - center[0];
-    const y = point[1] - center[1];
-    return [targetX + scaleX * x + shearX * y, targetY + scaleY * y + shearY * x];
-  };
-}
 
 /** Returns a smooth random displacement field, which changes the proportions of a character's components. */
 function createWave(random: () => number): (point: Point) => number {
@@ -48,20 +24,20 @@ function createWave(random: () => number): (point: Point) => number {
 }
 
 function distortStroke(stroke: Polyline, random: () => number): Polyline {
-  const simplified = simplifyPolyline(stroke, random() * MAX_SIMPLIFY_TOLERANCE);
-  return simplified.map(
-    createAffineMap(computeCentroid(simplified), MAX_STROKE_SCALING, MAX_STROKE_SHEAR, MAX_STROKE_OFFSET, random),
-  );
+  const vertices = simplifyPolyline(stroke, random() * MAX_SIMPLIFY_TOLERANCE);
+  return vertices.map(createAffineMap(computeCentroid(vertices), STROKE_LIMITS, random));
 }
 
 /** Returns a synthetic sample of untidy handwriting from a character's `medians`. */
 export function distortCharacter(medians: readonly Polyline[], random: () => number): Polyline[] {
   const getShiftX = createWave(random);
   const getShiftY = createWave(random);
-  const transformPoint = createAffineMap([0, 0], MAX_CHARACTER_SCALING, MAX_CHARACTER_SHEAR, 0, random);
-  const strokes = mapPoints(
+  const transformPoint = createAffineMap([0, 0], CHARACTER_LIMITS, random);
+  let strokes = mapPoints(
     medians.map((median) => distortStroke(median, random)),
     (point) => transformPoint([point[0] + getShiftX(point), point[1] + getShiftY(point)]),
   );
-  return random() < PERTURBATION_PROBABILITY ? perturbStrokes(strokes, random) : strokes;
+  if (random() < CURSIVE_PROBABILITY) strokes = joinNearbyStrokes(strokes, random);
+  if (random() < PERTURBATION_PROBABILITY) strokes = perturbStrokes(strokes, random);
+  return strokes;
 }

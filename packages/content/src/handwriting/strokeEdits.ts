@@ -1,8 +1,17 @@
-import { type Polyline, resamplePolyline, reversePolyline, shuffleItems } from '@tiantian/core';
+import {
+  getPoint,
+  measureDistance,
+  type Polyline,
+  resamplePolyline,
+  reversePolyline,
+  shuffleItems,
+} from '@tiantian/core';
 
 const REVERSAL_PROBABILITY = 0.2;
 /** A split stroke is resampled to this many points and loses one of the segments between them. */
 const SPLIT_POINT_COUNT = 24;
+/** The gap, in stroke-data units, at which the probability of a cursive join has fallen to 1/e. */
+const JOIN_GAP_SCALE = 250;
 
 /** Returns `strokes` in random order, each reversed with REVERSAL_PROBABILITY. */
 export function shuffleStrokes(strokes: readonly Polyline[], random: () => number): Polyline[] {
@@ -37,4 +46,16 @@ export function perturbStrokes(strokes: readonly Polyline[], random: () => numbe
   const choice = random();
   if (strokes.length === 1 || choice < 1 / 3) return splitStroke(strokes, random);
   return choice < 2 / 3 ? mergeStrokes(strokes, random) : omitStroke(strokes, random);
+}
+
+/** Joins consecutive strokes as a fast writer does: the shorter the gap between them, the more likely. */
+export function joinNearbyStrokes(strokes: readonly Polyline[], random: () => number): Polyline[] {
+  const joinedStrokes: Polyline[] = [];
+  for (const stroke of strokes) {
+    const previousEnd = joinedStrokes.at(-1)?.at(-1);
+    const gap = previousEnd ? measureDistance(previousEnd, getPoint(stroke, 0)) : Infinity;
+    const prefix = random() < Math.exp(-gap / JOIN_GAP_SCALE) ? joinedStrokes.splice(-1).flat() : [];
+    joinedStrokes.push([...prefix, ...stroke]);
+  }
+  return joinedStrokes;
 }

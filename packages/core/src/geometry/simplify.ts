@@ -1,4 +1,7 @@
-import { getPoint, interpolatePoint, measureDistance, type Point, type Polyline } from './polyline';
+import { getPoint, interpolatePoint, measureDistance, type Point, type Polyline, resamplePolyline } from './polyline';
+
+/** Enough to resolve the four turns of 横折折折钩. */
+const MAX_STROKE_POINTS = 48;
 
 function measureSegmentDistance(point: Point, start: Point, end: Point): number {
   const deltaX = end[0] - start[0];
@@ -38,4 +41,9 @@ export function findVertexIndexes(polyline: Polyline, tolerance: number): number
 /** Drops points of a non-empty `polyline` so that none is farther than `tolerance` from the result. */
 export function simplifyPolyline(polyline: Polyline, tolerance: number): Polyline {
   return findVertexIndexes(polyline, tolerance).map((index) => getPoint(polyline, index));
+}
+
+/** Resamples a long touch trajectory, which bounds the time and recursion depth of simplifying a scribble. */
+export function limitPointCount(stroke: Polyline): Polyline {
+  return stroke.length > MAX_STROKE_POINTS ? resamplePolyline(stroke, MAX_STROKE_POINTS) : stroke;
 }

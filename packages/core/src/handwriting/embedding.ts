@@ -1,10 +1,10 @@
-import { FEATURE_COUNT } from './orientationFeatures';
+import { FEATURE_COUNT } from './features';
 
 export const EMBEDDING_SIZE = 64;
-/** Embedding units per standard deviation of one character's samples. Every template then fits a signed byte. */
-export const EMBEDDING_SCALE = 10;
+/** The Euclidean length of every embedding, so that each dimension fits a signed byte. */
+const EMBEDDING_LENGTH = 127;
 
-/** An affine map from orientation features to an embedding whose most discriminative dimensions come first. */
+/** An affine map from features to an embedding whose most discriminative dimensions come first. */
 export interface Projection {
   /** EMBEDDING_SIZE rows of FEATURE_COUNT weights. */
   weights: Float32Array;
@@ -12,12 +12,14 @@ export interface Projection {
 }
 
 export function projectFeatures({ weights, biases }: Projection, features: Float32Array): number[] {
-  return Array.from(biases, (bias, row) => {
+  const values = Array.from(biases, (bias, row) => {
     const offset = row * FEATURE_COUNT;
     let sum = bias;
     for (let column = 0; column < FEATURE_COUNT; column += 1) {
       sum += (weights[offset + column] ?? 0) * (features[column] ?? 0);
     }
-    return Math.round(sum);
+    return sum;
   });
+  const scale = EMBEDDING_LENGTH / Math.hypot(...values);
+  return values.map((value) => Math.round(value * scale));
 }

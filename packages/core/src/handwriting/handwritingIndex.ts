@@ -1,5 +1,5 @@
 import { EMBEDDING_SIZE, type Projection } from './embedding';
-import { FEATURE_COUNT } from './orientationFeatures';
+import { FEATURE_COUNT } from './features';
 import { DESCRIPTOR_SIZE, readDescriptor, type StrokeDescriptor } from './strokeDescriptor';
 
 /** One character as the content pipeline computes it. Encoding rounds all but `codePoint` to signed bytes. */

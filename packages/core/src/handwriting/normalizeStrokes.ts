@@ -1,8 +1,7 @@
-import { forEachSegment, mapPoints, measureDistance, type Polyline, resamplePolyline } from '../geometry/polyline';
-import { simplifyPolyline } from '../geometry/simplify';
+import { computeInkMoments } from './inkMoments';
+import { forEachSegment, mapPoints, measureLength, type Polyline } from '../geometry/polyline';
+import { limitPointCount, simplifyPolyline } from '../geometry/simplify';
 
-/** Bounds the work for a scribble, and still resolves the four turns of 横折折折钩. */
-const MAX_STROKE_POINTS = 48;
 /** Deviations below this fraction of the character's size are touch noise. */
 const NOISE_TOLERANCE = 0.012;
 /** A segment counts towards the slant of an axis if its slope against that axis is below this. */
@@ -10,17 +9,27 @@ const MAX_SLANT_SLOPE = 0.55;
 /** Length of unslanted ink, in character sizes, added to each estimate so that 人 or 八 is not sheared upright. */
 const SLANT_PRIOR_LENGTH = 0.3;
 /** The share of each axis's variance that is taken from the other axis, so that 一 is not stretched to a square. */
-const VARIANCE_MIXING = 0.1;
+const VARIANCE_MIXING = 0.2;
 /** The standard deviation of normalized ink: the range −1…1 then holds nearly all of it. */
 const NORMALIZED_DEVIATION = 0.5;
+// These two remove about half of an imbalance. Removing all of it also removes differences between characters.
+const SHEAR_CORRECTION = 0.8;
+const TAPER_CORRECTION = 4.8;
 
 function fitToUnitSquare(strokes: readonly Polyline[]): Polyline[] {
-  const points = strokes.flat();
-  const xValues = points.map((point) => point[0]);
-  const yValues = points.map((point) => point[1]);
-  const left = Math.min(...xValues);
-  const top = Math.min(...yValues);
-  const size = Math.max(Math.max(...xValues) - left, Math.max(...yValues) - top);
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const stroke of strokes) {
+    for (const point of stroke) {
+      left = Math.min(left, point[0]);
+      top = Math.min(top, point[1]);
+      right = Math.max(right, point[0]);
+      bottom = Math.max(bottom, point[1]);
+    }
+  }
+  const size = Math.max(right - left, bottom - top);
   return mapPoints(strokes, (point) => [(point[0] - left) / size, (point[1] - top) / size]);
 }
 
@@ -47,30 +56,25 @@ function removeSlant(strokes: readonly Polyline[]): Polyline[] {
   return mapPoints(strokes, (point) => [point[0] - verticalSlant * point[1], point[1] - horizontalSlant * point[0]]);
 }
 
-/** Returns the moments of the ink along `axis`, weighted by arc length. Both are NaN if the ink has no length. */
-function computeMoments(strokes: readonly Polyline[], axis: 0 | 1): { mean: number; variance: number } {
-  let totalLength = 0;
-  let sum = 0;
-  let squareSum = 0;
-  forEachSegment(strokes, (start, end) => {
-    const length = measureDistance(start, end);
-    totalLength += length;
-    sum += (length * (start[axis] + end[axis])) / 2;
-    squareSum += (length * (start[axis] * start[axis] + start[axis] * end[axis] + end[axis] * end[axis])) / 3;
-  });
-  const mean = sum / totalLength;
-  return { mean, variance: squareSum / totalLength - mean * mean };
+/** Moves the centre of the ink to the origin and scales each axis to NORMALIZED_DEVIATION. */
+function standardizeAxes(strokes: readonly Polyline[]): Polyline[] {
+  const { x, y, xx, yy } = computeInkMoments(strokes);
+  const varianceX = xx - x * x;
+  const varianceY = yy - y * y;
+  const varianceShift = VARIANCE_MIXING * (varianceY - varianceX);
+  const scaleX = NORMALIZED_DEVIATION / Math.sqrt(varianceX + varianceShift);
+  const scaleY = NORMALIZED_DEVIATION / Math.sqrt(varianceY - varianceShift);
+  return mapPoints(strokes, (point) => [(point[0] - x) * scaleX, (point[1] - y) * scaleY]);
 }
 
-function normalizeMoments(strokes: readonly Polyline[]): Polyline[] {
-  const x = computeMoments(strokes, 0);
-  const y = computeMoments(strokes, 1);
-  const hasExtent = x.variance + y.variance > NOISE_TOLERANCE ** 2;
-  if (!hasExtent) return [];
-  const varianceShift = VARIANCE_MIXING * (y.variance - x.variance);
-  const scaleX = NORMALIZED_DEVIATION / Math.sqrt(x.variance + varianceShift);
-  const scaleY = NORMALIZED_DEVIATION / Math.sqrt(y.variance - varianceShift);
-  return mapPoints(strokes, (point) => [(point[0] - x.mean) * scaleX, (point[1] - y.mean) * scaleY]);
+/** Reduces the differences in size and offset between opposite halves, as when one component is drawn too large. */
+function balanceHalves(standardizedStrokes: readonly Polyline[]): Polyline[] {
+  const { xy, xxy, xyy } = computeInkMoments(standardizedStrokes);
+  const shear = SHEAR_CORRECTION * xy;
+  return mapPoints(standardizedStrokes, (point) => [
+    point[0] * (1 - Math.tanh(TAPER_CORRECTION * xxy * point[1])) - shear * point[1],
+    point[1] * (1 - Math.tanh(TAPER_CORRECTION * xyy * point[0])) - shear * point[0],
+  ]);
 }
 
 /**
@@ -78,9 +82,8 @@ function normalizeMoments(strokes: readonly Polyline[]): Polyline[] {
  * spans about −1…1. It is empty if `strokes` holds only taps.
  */
 export function normalizeStrokes(strokes: readonly Polyline[]): Polyline[] {
-  const boundedStrokes = strokes
-    .filter((stroke) => stroke.length > 0)
-    .map((stroke) => (stroke.length > MAX_STROKE_POINTS ? resamplePolyline(stroke, MAX_STROKE_POINTS) : stroke));
+  const boundedStrokes = strokes.filter((stroke) => stroke.length > 0).map(limitPointCount);
+  if (!boundedStrokes.some((stroke) => measureLength(stroke) > 0)) return [];
   const denoisedStrokes = fitToUnitSquare(boundedStrokes).map((stroke) => simplifyPolyline(stroke, NOISE_TOLERANCE));
-  return normalizeMoments(removeSlant(denoisedStrokes));
+  return standardizeAxes(balanceHalves(standardizeAxes(removeSlant(denoisedStrokes))));
 }

@@ -1,53 +1,82 @@
-import { EMBEDDING_SCALE, EMBEDDING_SIZE } from './embedding';
+import { EMBEDDING_SIZE } from './embedding';
 import type { HandwritingIndex } from './handwritingIndex';
+import { DESCRIPTOR_SIZE } from './strokeDescriptor';
 
-/** Each pass compares more dimensions on fewer templates, which takes a third of the time of a full scan. */
-const PASSES = [
-  { dimensionCount: 12, survivorCount: 2000 },
-  { dimensionCount: 28, survivorCount: 400 },
-  { dimensionCount: EMBEDDING_SIZE, survivorCount: 60 },
+interface Pass {
+  startDimension: number;
+  endDimension: number;
+  retainedCount: number;
+}
+
+/** Each pass adds further dimensions for fewer templates: a quarter of the arithmetic of a full scan. */
+const PASSES: Pass[] = [
+  { startDimension: 0, endDimension: 12, retainedCount: 1500 },
+  { startDimension: 12, endDimension: 28, retainedCount: 350 },
+  { startDimension: 28, endDimension: EMBEDDING_SIZE, retainedCount: 80 },
 ];
-/** Squared standard deviations per unit of rarity. */
-const SHORTLIST_RARITY_WEIGHT = 0.15;
-/** Distances are counted in unit-wide bins up to this value, which only a scribble exceeds. */
-const MAX_BINNED_DISTANCE = 4095;
+
+// Penalties in units of squared embedding distance.
+const RARITY_PENALTY = 28;
+/** Per stroke that a template has more than the drawing. Joined and forgotten strokes make this common. */
+const STROKE_DEFICIT_PENALTY = 220;
+/** A cursive writer joins any number of strokes, so a larger deficit costs no more. */
+const MAX_STROKE_DEFICIT = 6;
+const STROKE_SURPLUS_PENALTY = 400;
+
+/** Distances are counted in bins of 2^6, which finds a threshold in linear time. */
+const BIN_SHIFT = 6;
+/** Covers the distance of opposite embeddings with the largest penalties. */
+const BIN_COUNT = 2048;
 
 export interface ShortlistEntry {
   templateIndex: number;
-  /** The squared embedding distance in standard deviations, plus the rarity cost. */
+  /** The squared embedding distance, plus the penalties for rarity and stroke count. */
   distance: number;
 }
 
-/** Returns the templates nearest to `embedding`, nearest first. */
-export function findShortlist(index: HandwritingIndex, embedding: readonly number[]): ShortlistEntry[] {
-  const { embeddings, rarities } = index;
-  const unit = EMBEDDING_SCALE * EMBEDDING_SCALE;
-  const distances: number[] = [];
-  let survivors: number[] = [];
-  for (let templateIndex = 0, count = rarities.length; templateIndex < count; templateIndex += 1) {
-    distances.push((rarities[templateIndex] ?? 0) * SHORTLIST_RARITY_WEIGHT);
-    survivors.push(templateIndex);
+function computePenalties({ rarities, strokeOffsets }: HandwritingIndex, strokeCount: number): Int32Array {
+  const templateCount = rarities.length;
+  const penalties = new Int32Array(templateCount);
+  for (let index = 0; index < templateCount; index += 1) {
+    const deficit = ((strokeOffsets[index + 1] ?? 0) - (strokeOffsets[index] ?? 0)) / DESCRIPTOR_SIZE - strokeCount;
+    const countPenalty =
+      deficit < 0 ? -deficit * STROKE_SURPLUS_PENALTY : Math.min(deficit, MAX_STROKE_DEFICIT) * STROKE_DEFICIT_PENALTY;
+    penalties[index] = countPenalty + (rarities[index] ?? 0) * RARITY_PENALTY;
   }
-  let firstDimension = 0;
-  for (const { dimensionCount, survivorCount } of PASSES) {
-    const histogram = new Uint16Array(MAX_BINNED_DISTANCE + 1);
-    for (const templateIndex of survivors) {
+  return penalties;
+}
+
+/** Returns the lowest bin boundary that has at least `retainedCount` distances below it. */
+function findThreshold(histogram: Uint16Array, retainedCount: number): number {
+  let bin = 0;
+  for (let count = 0; count < retainedCount && bin < BIN_COUNT; bin += 1) count += histogram[bin] ?? 0;
+  return bin << BIN_SHIFT;
+}
+
+/** Returns the templates nearest to a drawing's `embedding` and `strokeCount`, unsorted. */
+export function findShortlist(
+  index: HandwritingIndex,
+  embedding: readonly number[],
+  strokeCount: number,
+): ShortlistEntry[] {
+  const { embeddings } = index;
+  const distances = computePenalties(index, strokeCount);
+  let templateIndexes = [...distances.keys()];
+  for (const { startDimension, endDimension, retainedCount } of PASSES) {
+    const histogram = new Uint16Array(BIN_COUNT);
+    for (const templateIndex of templateIndexes) {
       const offset = templateIndex * EMBEDDING_SIZE;
-      let sum = 0;
-      for (let dimension = firstDimension; dimension < dimensionCount; dimension += 1) {
+      let distance = distances[templateIndex] ?? 0;
+      for (let dimension = startDimension; dimension < endDimension; dimension += 1) {
         const difference = (embeddings[offset + dimension] ?? 0) - (embedding[dimension] ?? 0);
-        sum += difference * difference;
+        distance += difference * difference;
       }
-      const distance = (distances[templateIndex] ?? 0) + sum / unit;
       distances[templateIndex] = distance;
-      const bin = distance | 0;
+      const bin = distance >> BIN_SHIFT;
       histogram[bin] = (histogram[bin] ?? 0) + 1;
     }
-    let threshold = 0;
-    for (let count = 0; count < survivorCount && threshold < histogram.length; threshold += 1)
-      count += histogram[threshold] ?? 0;
-    survivors = survivors.filter((templateIndex) => (distances[templateIndex] ?? 0) < threshold);
-    firstDimension = dimensionCount;
+    const threshold = findThreshold(histogram, retainedCount);
+    templateIndexes = templateIndexes.filter((templateIndex) => (distances[templateIndex] ?? 0) < threshold);
   }
-  return survivors.map((templateIndex) => ({ templateIndex, distance: distances[templateIndex] ?? 0 }));
+  return templateIndexes.map((templateIndex) => ({ templateIndex, distance: distances[templateIndex] ?? 0 }));
 }

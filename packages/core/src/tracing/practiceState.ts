@@ -1,5 +1,6 @@
+import { gradeStroke, type StrokeVerdict } from './gradeStroke';
+import type { PracticeMode } from './strokeCost';
 import { getPoint, measureDistance, type Polyline, toPolyline } from '../geometry/polyline';
-import { gradeStroke, type PracticeMode, type StrokeVerdict } from './gradeStroke';
 
 export type { PracticeMode, StrokeVerdict };
 
@@ -13,6 +14,8 @@ export interface PracticeState {
   status: 'writing' | 'complete';
   /** The count of accepted strokes, which is the index of the expected one. */
   strokeIndex: number;
+  /** The accepted strokes as they were drawn. */
+  acceptedStrokes: readonly Polyline[];
   /** The verdict on the last drawn stroke. */
   verdict: StrokeVerdict | null;
   /** Rejected attempts at the expected stroke. */
@@ -35,6 +38,7 @@ export function createPracticeState(
     mode,
     status: medians.length === 0 ? 'complete' : 'writing',
     strokeIndex: 0,
+    acceptedStrokes: [],
     verdict: null,
     missCount: 0,
     demonstrationCount: 0,
@@ -56,11 +60,12 @@ function demonstrateStroke(state: PracticeState): PracticeState {
 
 function drawStroke(state: PracticeState, stroke: Polyline): PracticeState {
   if (isTap(stroke)) return state;
-  const verdict = gradeStroke(stroke, state.medians, state.strokeIndex, state.mode);
+  const verdict = gradeStroke(stroke, state.medians, state.acceptedStrokes, state.mode);
   if (verdict === 'correct') {
-    const strokeIndex = state.strokeIndex + 1;
+    const acceptedStrokes = [...state.acceptedStrokes, stroke];
+    const strokeIndex = acceptedStrokes.length;
     const status = strokeIndex === state.medians.length ? 'complete' : 'writing';
-    return { ...state, status, strokeIndex, verdict, missCount: 0, demonstrationCount: 0 };
+    return { ...state, status, strokeIndex, acceptedStrokes, verdict, missCount: 0, demonstrationCount: 0 };
   }
   const missedState: PracticeState = { ...state, verdict, missCount: state.missCount + 1 };
   const needsHelp = missedState.missCount >= MISSES_BEFORE_DEMONSTRATION || state.demonstrationCount > 0;
