@@ -93,3 +93,51 @@
 溱: { add: [zhēn], reason: Used in the river name 溱水 }
 跐: { add: [cǐ], reason: Dialect verb meaning to step on }
 嘚: { add: [dè], reason: Used in 嘚瑟 }
+於: { add: [wū], reason: Used in 於菟 }
+挲: { add: [sha], reason: Used in 挓挲 }
+欻: { add: [chuā], reason: Onomatopoeia for a short swishing sound }
+嬛: { add: [huán], reason: Used in 琅嬛 and in personal names }
+昳: { add: [yì], reason: Used in 昳丽 }
+跂: { add: [qǐ], reason: Used in 跂望 }
+釐: { add: [lí], reason: Variant of 厘 }
+孖: { add: [mā], reason: Cantonese word for a pair; used in place names }
+洑: { add: [fù], reason: Used in 洑水 }
+偲: { add: [sī], reason: Used in 偲偲 }
+麽: { add: [me], reason: Variant of the traditional form of 么 }
+甯: { add: [níng], reason: Variant of 宁 }
+氾: { add: [fàn], reason: Variant of 泛 }
+吒: { add: [zhà], reason: Variant of 咤 }
+耑: { add: [zhuān], reason: Variant of 专 }
+叚: { add: [jiǎ], reason: Variant of 假 }
+菉: { add: [lǜ], reason: Variant of 绿 }
+苧: { add: [zhù], reason: Traditional form of 苎 }
+刬: { add: [chǎn], reason: Classical variant of 铲 }
+觜: { add: [zuǐ], reason: Classical variant of 嘴 }
+砉: { add: [xū], reason: Used in 砉然 in 庖丁解牛 }
+酂: { add: [cuó], reason: Used in the place name 酂城 }
+奓: { add: [zhà], reason: Dialect verb meaning to spread open }
+闶: { add: [kāng], reason: Used in 闶阆 }
+缊: { add: [yūn], reason: Used in 𬘡缊 }
+蓂: { add: [míng], reason: Used in 蓂荚 }
+尨: { add: [méng], reason: Used in 尨茸 }
+氿: { add: [guǐ], reason: Used in 氿泉 }
+玚: { add: [chàng], reason: Classical word for a ritual jade }
+椹: { add: [zhēn], reason: Classical variant of 砧 }
+瘥: { add: [cuó], reason: Classical word for disease }
+鲭: { add: [zhēng], reason: Classical word for a stew of fish and meat }
+擿: { add: [zhì], reason: Classical variant of 掷 }
+蹢: { add: [zhí], reason: Used in 蹢躅 }
+亹: { add: [mén], reason: Classical word for a river gorge }
+涴: { add: [wò], reason: Verb meaning to soil }
+湑: { add: [xǔ], reason: Classical word meaning strained or luxuriant }
+婼: { add: [chuò], reason: Classical word meaning disobedient }
+薁: { add: [yù], reason: Plant name in 诗经 }
+螣: { add: [tè], reason: Insect name in 诗经 }
+啴: { add: [tān], reason: Used in 啴啴 in 诗经 }
+掞: { add: [shàn], reason: Classical verb meaning to unfold }
+佴: { add: [èr], reason: Classical word for an assistant }
+枹: { add: [fú], reason: Classical word for a drumstick }
+伲: { add: [nì], reason: Dialect first-person pronoun }
+畬: { add: [shē], reason: Classical word for slash-and-burn farming }
+隩: { add: [yù], reason: Classical word for a bend in a riverbank }
+阆: { add: [láng], reason: Used in 闶阆 }
