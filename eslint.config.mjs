@@ -5,7 +5,12 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const APP_SOURCE = './apps/mobile/src';
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/test/**', 'apps/mobile/e2e/**'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'apps/mobile/test/**',
+  'apps/mobile/{e2e,bench}/**',
+  'apps/mobile/playwright.config.ts',
+];
 const PRODUCTION_FILES = ['apps/mobile/index.ts', 'apps/mobile/src/**', 'packages/core/src/**'];
 
 /** A layer imports only from the layers after it. */
@@ -53,8 +58,7 @@ export default defineConfig([
         'error',
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
-          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
         },
       ],
     },

@@ -26,7 +26,7 @@ it('plays the first reading on opening when autoplay is on', async () => {
 
 it('shows a definition as plain text when its pinyin is off', async () => {
   await openSettings();
-  fireEvent(screen.getByLabelText('Pinyin above definitions'), 'valueChange', false);
+  await pressControl('Pinyin above definitions', 'switch');
   await returnToEntry();
   expect(screen.getByText('树。')).toBeVisible();
 });
