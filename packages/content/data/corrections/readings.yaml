@@ -141,3 +141,6 @@
 畬: { add: [shē], reason: Classical word for slash-and-burn farming }
 隩: { add: [yù], reason: Classical word for a bend in a riverbank }
 阆: { add: [láng], reason: Used in 闶阆 }
+亡: { add: [wú], reason: Used in the textbook poem 清平乐·村居 }
+柴: { add: [zhài], reason: Used in the title of the textbook poem 鹿柴 }
+乾: { add: [gān], reason: The traditional form of 干 in 干燥 }
