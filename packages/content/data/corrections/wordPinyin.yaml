@@ -21,16 +21,17 @@
     妥当(dang) 自在(zai) 脊梁(liang) 滑溜(liu) 生意(yi) 打听(ting) 打发(fa) 八哥(ge) 抽搭(da) 赏钱(qian) 大爷(ye)
     大方(fang) 道子(zi) 疲沓(ta) 体己(ji) 估衣(yi) 摆设(she) 前边(bian) 后边(bian) 左边(bian) 右边(bian) 上边(bian)
     下边(bian) 里边(bian) 外边(bian) 南边(bian) 西边(bian) 北边(bian) 差不(bu)多 差不(bu)离 冷不(bu)防 说不(bu)定
-    引得(de) 难处(chu) 披散(san) 糊里(li)糊涂 盘缠(chan) 学问(wen)
+    引得(de) 难处(chu) 披散(san) 糊里(li)糊涂 盘缠(chan) 学问(wen) 书记(ji) 麻利(li) 方丈(zhang)
 - reason: The word contains a word with a neutral tone
   words: >-
     拿主意(yi) 馊主意(yi) 打主意(yi) 碰运气(qi) 山药(yao)蛋 赔不是(shi) 玫瑰(gui)花 乔装打扮(ban) 红高粱(liang)
     耍脾气(qi) 机灵(ling)鬼 小气(qi)鬼 早上(shang)好 葫芦(lu)丝 枇杷(pa)膏 竹篱笆(ba) 挖空心思(si) 铁蒺藜(li) 车轱辘(lu)
     到时候(hou) 天底下(xia) 组成部分(fen) 一小部分(fen) 费力气(qi) 血缘关系(xi) 心里头(tou) 皮包骨头(tou) 二十四节气(qi)
+    乡下(xia)人 鹌鹑(chun)蛋
 - reason: Textbooks print the full tone where the preferred source has a neutral one
   words: >-
     哈哈(hā) 熟悉(xī) 气氛(fēn) 喉咙(lóng) 樱桃(táo) 妈咪(mī) 茉莉(lì)花 茉莉(lì)花茶 逍遥自在(zài) 结结巴巴(bā)
-    那边(biān) 大道理(lǐ) 呼啦(lā) 哇啦(lā) 刺(cī)啦(lā) 喽啰(luó) 木樨(xī)肉 星星(xīng)之火 痛痛(tòng)快快
+    那边(biān) 大道理(lǐ) 呼啦(lā) 哇啦(lā) 刺(cī)啦(lā) 木樨(xī)肉 星星(xīng)之火 痛痛(tòng)快快 舒舒(shū)服(fú)服(fú)
 - reason: The preferred source confuses the syllable ér with 儿化
   words: 托儿(ér)所 屈戌儿(r)
 - reason: The preferred source has the wrong reading of a polyphone
@@ -42,12 +43,14 @@
     东躲西藏(cáng) 草长(zhǎng)莺飞 管乐(yuè) 军长(zhǎng) 变废为(wéi)宝 为(wéi)时尚早 敏而好(hào)学 判卷(juàn)
     哆哆嗦(suō)嗦 挨挨(āi)挤挤 鬈曲(qū) 都(dū)邑 芥子(zǐ) 走走(zǒu)停停 漂(piào)漂(piào)亮亮 清清楚(chǔ)楚
     模模糊(hú)糊(hú) 稳稳当(dāng)当 顺顺当(dāng)当 东都(dū) 小组长(zhǎng) 滴滴答(dā)答(dā) 零零散(sǎn)散(sǎn) 钟子(zǐ)期
-    兵将(jiàng) 早点铺(pù)
+    兵将(jiàng) 早点铺(pù) 勇将(jiàng) 神将(jiàng) 包子(zi)铺(pù) 君迁子(zǐ) 剃发(fà) 曲(qū)曲(qū)折折 船缝(fèng)
 - reason: The word has the form of a question such as 好不好, but is not one
-  words: 见怪不(bú)怪
+  words: 见怪不(bú)怪 爱理不(bù)理
+- reason: 一 is an ordinal, which keeps its first tone
+  words: 一(yī)流 一(yī)级
 - reason: The second syllable of a reduplicated verb is neutral
   words: >-
     试试(shi) 拍拍(pai) 舔舔(tian) 碰碰(peng) 做做(zuo) 走走(zou) 想想(xiang) 听听(ting) 摸摸(mo) 闻闻(wen) 尝尝(chang)
     问问(wen) 眨眨(zha) 挥挥(hui) 歇歇(xie) 聊聊(liao) 瞧瞧(qiao) 瞅瞅(chou) 猜猜(cai) 找找(zhao) 洗洗(xi) 擦擦(ca)
     帮帮(bang) 玩玩(wan) 坐坐(zuo) 读读(du) 讲讲(jiang) 算算(suan) 揉揉(rou) 伸伸(shen) 招招(zhao)手 摇摇(yao)头
-    点点(dian)头 抓抓(zhua) 挠挠(nao) 搓搓(cuo) 写写(xie) 补补(bu)
+    点点(dian)头 抓抓(zhua) 挠挠(nao) 搓搓(cuo) 写写(xie) 补补(bu) 谈谈(tan)

@@ -7,12 +7,12 @@
   - { reading: de, before: '(.)\1|一.一.|有.有.|[成大]片|大把|平等|执着|沉着|求是|气和|[温柔平随]和', example: 一下一下地敲 }
   - { reading: dì, before: '(^|\P{sc=Han}).?', example: 地太干 }
   - { reading: dì, before: '[的块片亩把等着在到进从于和与或是指表各该某此之两满天]', example: 一块地 }
-  - { reading: dì, before: '[跺碰铺翻挖踩撑挨种耕浇拖扫触离锄犁蹬占泥土洼低菜麦]|[头人]下|沙石|满了|了一|青草', example: 用农具翻地 }
-  - { reading: dì, after: '[里坼]|裂?$', example: 山崩地裂 }
+  - { reading: dì, before: '[跺碰铺翻挖踩撑挨种耕浇拖扫触离锄犁蹬占拱擦踏泥土洼低菜麦]|[头人]下|沙石|满了|了一|青草|尖点|[代时][楚秦越吴齐蜀燕赵鲁晋]', example: 用农具翻地 }
+  - { reading: dì, after: '[里的坼]|方言|裂?$', example: 山崩地裂 }
   - { reading: de, example: 他飞快地跑 }
 得:
   - { reading: de, before: '[受吃做办忘管跑走]', after: 了, example: 他办得了 }
-  - { reading: dé, after: '[了的奖病]|冠军|第.名|满分|好处', example: 她得了第一 }
+  - { reading: dé, after: '[了的着奖病]|冠军|第.名|满分|好处', example: 她得了第一 }
   - { reading: dé, before: '[一二三四五六七八九]{2}|制', after: '[一二三四五六七八九，。]', example: 二三得六 }
   - { reading: děi, before: '[我你他她们还就总也都]', example: 我得走了 }
   - { reading: dé, before: '^|\P{sc=Han}|[或而所可不]', example: 因山而得 }
@@ -28,7 +28,7 @@
   - { reading: guò, after: '[了来去头多着]', example: 煮过了头 }
   - { reading: guo, before: '[说学有见做用吃听看写读到去来生历害选工腌泡煮烧耕琢切立打住钓阉叮助付想理发剪刮洗尝削当下表犯帮教闹应踩刷拖变晒酵炒]', example: 学过的字 }
 子:
-  - { reading: zǐ, before: '^|\P{sc=Han}|[的石走之和指是]', example: 子、丑、寅 }
+  - { reading: zǐ, before: '^|\P{sc=Han}|[的石走之和指是字患]', example: 子、丑、寅 }
   - { reading: zi, example: 酒坛子 }
 儿:
   - { reading: r, before: '(?![的生小])\p{sc=Han}', example: 细棍儿 }
@@ -36,15 +36,15 @@
 # Polyphones that are words by themselves
 长:
   - { reading: zhǎng, before: 丛生, example: 一丛丛生长的草 }
-  - { reading: cháng, before: '[很变又最太真细拉加较更多样么米长有路]', example: 白天变长了 }
+  - { reading: cháng, before: '[很变又最太真细拉加较更多样么米长有路]|时间', example: 白天变长了 }
   - { reading: zhǎng, after: '[得着出在满成好了高到刺相叶]|有(?!短)|不[大高出]', example: 草长得快 }
 只:
   - { reading: zhī, before: 一只, example: 一只只帆船 }
   - { reading: zhī, before: '[像是]', after: 小, example: 像只小蝴蝶 }
   - { reading: zhī, before: '[一二两三四五六七八九十百千万几这那每哪整半]', example: 三只鸟 }
 为:
-  - { reading: wéi, before: '[释归多誉称变分改较极最更尤甚广化选评封视定译名约尊]|(?<![可所])以[^，。；]{1,8}', example: 以船为家 }
-  - { reading: wéi, after: '官|人[正诚老处厚忠和，。、]', example: 为人正直 }
+  - { reading: wéi, before: '[结释归多誉称变分改较极最更尤甚广化选评封视定译名约尊]|(?<![可所])以[^，。；]{1,8}', example: 以船为家 }
+  - { reading: wéi, after: '官|人[正诚老处厚忠和不，。、]', example: 为人正直 }
 还:
   - { reading: huán, after: '不清(?!楚)|不完|[上清钱债了]', example: 债还不清 }
   - { reading: huán, before: '\p{sc=Han}', after: '[，。]', example: 借了书要按时还。 }
@@ -53,7 +53,7 @@
   - { reading: zhòng, after: '[在着下了树花草菜过出满]|庄稼', example: 院里种着花 }
 当:
   - { reading: dàng, before: '[把拿][^，。；]{1,12}', example: 把唱歌当工作 }
-  - { reading: dàng, after: '[成做作]|一回事|理由|凭证|招牌|虚词|旗子|宝贝|[钱柴饭药][用烧吃]', example: 可以当柴烧 }
+  - { reading: dàng, after: '[成做作]|一回事|理由|凭证|招牌|虚词|旗子|宝贝|借口|记号|证明|“.+”讲|厚待|[钱柴饭菜药][用烧吃]', example: 可以当柴烧 }
 量:
   - { reading: liáng, after: '[过出了]|一[量下]|长|身高|体温', example: 量过以后 }
   - { reading: liáng, before: 量一, example: 量一量 }
@@ -62,8 +62,8 @@
 干:
   - { reading: gān, before: 湿了再, example: 湿了再干 }
   - { reading: gàn, after: 或不干, example: 少干或不干 }
-  - { reading: gàn, after: '的活|不完|[农杂]活|一套|起来|了很|[活完出到这就]|[坏正好]事|什么|得[好很]', example: 干坏事 }
-  - { reading: gàn, before: '[树人再肯去己]|力地|怎么|做、|接着|努力|[么事]也不|少干或不', example: 别人干的 }
+  - { reading: gàn, after: '的活|不完|[农杂]活|一[套番]|伤天|害人|体力|各种|起来|了很|[活完出到这就]|[坏正好]事|什么|得[好很]', example: 干坏事 }
+  - { reading: gàn, before: '[树人再肯去己敢]|逼着|一起|[得时]不|力地|怎么|做、|接着|努力|[么事]也不|少干或不', example: 别人干的 }
 行:
   - { reading: háng, before: '[在一二两三四五几每这那]|一行', example: 很在行的人 }
 重:
@@ -71,7 +71,7 @@
 处:
   - { reading: chǔ, before: 所, example: 所处的位置 }
 教:
-  - { reading: jiào, before: '[信传的之]|“不', example: “不教胡马度阴山” }
+  - { reading: jiào, before: '[信传入之]|“不', example: “不教胡马度阴山” }
   - { reading: jiāo, example: 爷爷教我下棋 }
 空:
   - { reading: kòng, after: 出, example: 空出地方 }
@@ -99,7 +99,7 @@
   - { reading: jiē, before: '[藤树]上?|植物|果实', example: 果实结在土里 }
 缝:
   - { reading: fèng, after: 儿, example: 出现缝儿 }
-  - { reading: fèng, before: '[骨石的小细条道进把门墙儿]|孔、|骨头', example: 一条缝 }
+  - { reading: fèng, before: '[骨石的小细条道进把门墙儿牙从]|孔[、或]|现了|骨头', example: 一条缝 }
 漂:
   - { reading: piāo, example: 漂在水面上 }
 觉:
@@ -114,10 +114,11 @@
 调:
   - { reading: tiáo, after: '[正成匀好]|在一起', example: 把弓调正 }
 闷:
-  - { reading: mēn, after: '[烧在]', example: 闷在屋里 }
+  - { reading: mēn, after: '着?烧|在', example: 闷在屋里 }
 炸:
   - { reading: zhá, after: '着吃|油条|[鸡鱼熟]', example: 可以炸着吃 }
 糊:
+  - { reading: hù, after: 状, example: 指糊状的东西 }
   - { reading: hù, before: '[的成]', example: 很稠的糊 }
 场:
   - { reading: cháng, after: '[大小秋春暴]?[雨雪风病火灾]|冰雹', example: 这场冰雹 }
@@ -152,6 +153,16 @@
   - { reading: chòng, after: 鼻, example: 气味冲鼻子 }
 折:
   - { reading: shé, after: '了[，。、]', example: 棍子折了。 }
+气:
+  - { reading: qi, before: 和, after: '[，。、地的]', example: 待人亲近、和气。 }
+待:
+  - { reading: dāi, after: '在|下去|[了不]', example: 待在原地 }
+应:
+  - { reading: yìng, before: 跟着, example: 跟着应一声 }
+睛:
+  - { reading: jing, before: 眼, example: 星星眨眼睛 }
+散:
+  - { reading: sǎn, before: 松又, example: 又松又散 }
 
 # Quoted characters whose first reading occurs only inside words or as a particle
 “卜”:
@@ -169,11 +180,11 @@
   - { reading: dì fāng, after: '官|政府|长官|武装', example: 地方长官 }
   - { reading: dì fāng, before: '(军队|中央)[和或与]', example: 军队或地方的大官 }
 精神:
-  - { reading: jīng shen, before: '[有没很又真]|没了|[打提]不?起|长得|点儿', example: 打起精神 }
+  - { reading: jīng shen, before: '[有没很又真]|[没来]了|[打提]不?起|长得|点儿', example: 打起精神 }
 多少:
   - { reading: duō shǎo, before: '[的、]|表示', after: '(?!号)', example: 东西的多少 }
 大意:
-  - { reading: dà yì, before: '的|段落|文章', example: 课文的大意 }
+  - { reading: dà yì, before: '的|段落|文章|全[书文]', example: 课文的大意 }
 结果:
   - { reading: jiē guǒ, after: '[实子]', example: 能结果实 }
   - { reading: jiē guǒ, before: '开花.?', example: 先开花再结果 }
@@ -191,15 +202,15 @@
 背着:
   - { reading: bèi zhe, after: '太阳|别人|[光手]', example: 背着太阳的一面 }
 点着:
-  - { reading: diǎn zhe, after: '别的|头', example: 他点着头 }
+  - { reading: diǎn zhe, after: '别的|[头手]', example: 他点着头 }
 着想:
   - { reading: zhe xiǎng, before: 急, example: 急着想做 }
 着手:
-  - { reading: zhe shǒu, before: '[空拉握牵背举拍挥伸招搓摆甩挽]', example: 拉着手 }
+  - { reading: zhe shǒu, before: '[空拉握牵背举拍挥伸招搓摆甩挽连]', example: 拉着手 }
 着眼:
   - { reading: zhe yǎn, before: '[瞪眯睁闭眨斜红]', example: 瞪着眼看 }
 了结:
-  - { reading: le jié, before: 打, example: 打了结的绳子 }
+  - { reading: le jié, before: 打成?, example: 打了结的绳子 }
 得到:
   - { reading: de dào, before: '[做看听找办买摸闻]', example: 做得到 }
   - { reading: de dào, after: 处, example: 多得到处都是 }
@@ -218,4 +229,21 @@
 一打:
   - { reading: yì dǎ, after: '[就开]', example: 一打就垮 }
 人家:
-  - { reading: rén jia, before: '[管害让恨]', example: 不管人家愿不愿意 }
+  - { reading: rén jia, before: '[管害让恨向给]|等着', example: 不管人家愿不愿意 }
+遍地:
+  - { reading: biàn de, before: 遍, example: 一遍遍地练习 }
+圈地:
+  - { reading: quān de, before: 圈, example: 一圈圈地飘着 }
+着火:
+  - { reading: zhe huǒ, before: '[烧燃喷围举]', example: 烧着火的炉子 }
+把手:
+  - { reading: bǎ shou, before: '[有的个带门车圈着住]', example: 有把手的杯子 }
+  - { reading: bǎ shǒu, example: 把手放在袖子里 }
+大地:
+  - { reading: dà de, before: 大, example: 大大地感到意外 }
+薄地:
+  - { reading: báo de, before: 薄, example: 薄薄地切下 }
+成长:
+  - { reading: chéng cháng, after: '[条方串长]', example: 切成长条 }
+闷气:
+  - { reading: mèn qì, before: '[的生]', example: 心里的闷气 }

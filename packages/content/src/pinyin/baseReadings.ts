@@ -1,7 +1,7 @@
 import { memoize } from '../memoize';
+import { parseMarkedText } from '../sources/markedText';
 import { readWordGroups } from './wordGroups';
 import { isFormOfReading } from './wordPronunciations';
-import { parseMarkedText } from '../sources/markedText';
 
 const loadBaseReadings = memoize(() => readWordGroups('pinyin/baseReadings.yaml').map(parseMarkedText));
 

@@ -1,7 +1,7 @@
-import type { PinyinDictionary } from './annotateText';
 import type { Lexicon } from '../sources/lexicon';
 import { getDefaultReadings } from '../transforms/readings';
 import { loadFormRelations } from '../transforms/standardForms';
+import type { PinyinDictionary } from './annotateText';
 
 /**
  * Creates a lookup of a character's readings, in the order of its entry in `lexicon`. A traditional or variant form

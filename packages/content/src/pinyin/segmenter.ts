@@ -1,11 +1,11 @@
 import { Jieba } from '@node-rs/jieba';
 
 import { memoize } from '../memoize';
-import { loadCorrectedPronunciations } from './standardPronunciations';
-import { readWordGroups } from './wordGroups';
 import { loadCedict } from '../sources/cedict';
 import { loadWordCounts } from '../sources/frequency';
 import { loadModernWords } from '../sources/modernWords';
+import { loadCorrectedPronunciations } from './standardPronunciations';
+import { readWordGroups } from './wordGroups';
 
 /** Splits a text into words and single characters, whose concatenation is the text. */
 export type Segmenter = (text: string) => string[];

@@ -2,13 +2,13 @@ import { ERHUA_SUFFIX, groupBy, NEUTRAL_TONE, parseSyllable } from '@tiantian/co
 
 import { assertNoProblems } from '../ContentError';
 import { memoize } from '../memoize';
-import { applyComplementTone, applyToneChanges } from './toneChanges';
-import { readWordGroups } from './wordGroups';
-import { isFormOfReading } from './wordPronunciations';
 import { loadCedict } from '../sources/cedict';
 import { type MarkedText, parseMarkedText } from '../sources/markedText';
 import { loadModernWords } from '../sources/modernWords';
 import { getAttestedReadings, getDefaultReadings } from '../transforms/readings';
+import { applyComplementTone, applyToneChanges } from './toneChanges';
+import { readWordGroups } from './wordGroups';
+import { isFormOfReading } from './wordPronunciations';
 
 const CORRECTIONS_FILE = 'corrections/wordPinyin.yaml';
 

@@ -2,9 +2,9 @@ import { alignPinyin } from '@tiantian/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { parseMarkedText } from '../sources/markedText';
 import { loadContextRules } from './contextRules';
 import { getTextPinyin } from './textPinyin';
-import { parseMarkedText } from '../sources/markedText';
 
 function getPinyin(text: string, headword = '', headwordPinyin = '') {
   const syllables = headwordPinyin.split(' ');

@@ -1,13 +1,13 @@
 import { groupBy, joinSyllables } from '@tiantian/core';
 
 import { memoize } from '../memoize';
+import { readLexicon } from '../sources/lexicon';
+import type { MarkedText } from '../sources/markedText';
+import { collectVocabulary } from '../transforms/vocabulary';
 import { annotateText, type FiledReading, type PinyinDictionary } from './annotateText';
 import { createReadingLookup } from './characterReadings';
 import { createSegmenter } from './segmenter';
 import { isHomograph, listStandardPronunciations } from './standardPronunciations';
-import { readLexicon } from '../sources/lexicon';
-import type { MarkedText } from '../sources/markedText';
-import { collectVocabulary } from '../transforms/vocabulary';
 
 /** Prefers the lexicon to the word sources, so that a word in a sentence reads as in its own entry. */
 export const loadLexiconDictionary = memoize((): PinyinDictionary => {

@@ -1,10 +1,10 @@
 import { listHanCharacters } from '@tiantian/core';
 
+import type { MarkedText } from '../sources/markedText';
 import { annotateText, type FiledReading, type PinyinDictionary } from './annotateText';
 import { isHomograph } from './standardPronunciations';
 import { applyComplementTone } from './toneChanges';
 import { isFormOfReading } from './wordPronunciations';
-import type { MarkedText } from '../sources/markedText';
 
 /** One occurrence of a word in the lexicon. */
 export interface Mention {

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { memoize } from '../memoize';
-import { collectVocabulary } from './vocabulary';
 import { characterFileSchema, readLexicon, wordFileSchema } from '../sources/lexicon';
 import { parseMarkedText } from '../sources/markedText';
+import { collectVocabulary } from './vocabulary';
 
 const loadVocabulary = memoize(() => collectVocabulary(readLexicon()));
 
