@@ -1,4 +1,4 @@
-# Changes to the readings that kTGHZ2013 gives a standard character.
+# Changes to the readings of Unihan. Standard characters start from kTGHZ2013.
 子: { add: [zi], reason: Noun suffix in 桌子 }
 头: { add: [tou], reason: Noun suffix in 石头 }
 属: { add: [zhǔ], reason: Used in 属望 }
@@ -144,3 +144,39 @@
 亡: { add: [wú], reason: Used in the textbook poem 清平乐·村居 }
 柴: { add: [zhài], reason: Used in the title of the textbook poem 鹿柴 }
 乾: { add: [gān], reason: The traditional form of 干 in 干燥 }
+
+# Readings that Unihan lacks for characters outside the standard table.
+伝: { add: [chuán], reason: A form of 传 }
+価: { add: [jià], reason: A form of 价 }
+囲: { add: [wéi], reason: A form of 围 }
+曽: { add: [céng], reason: A form of 曾 }
+籖: { add: [qiān], reason: A form of 签 }
+籭: { add: [shāi], reason: A form of 筛 }
+萠: { add: [méng], reason: A form of 萌 }
+蝷: { add: [xī], reason: A form of 蜥 }
+謸: { add: [ào], reason: A form of 傲 }
+蹹: { add: [tà], reason: A form of 踏 }
+躹: { add: [jū], reason: A form of 鞠 }
+轝: { add: [yú], reason: A form of 舆 }
+亇: { add: [gè], reason: A form of 个 }
+倽: { add: [shá], reason: A form of 啥 }
+岺: { add: [lǐng], reason: A form of 岭 }
+掦: { add: [tī], reason: A form of 剔 }
+枈: { add: [pí], reason: A form of 枇 }
+桘: { add: [chuí], reason: A form of 槌 }
+稡: { add: [cuì], reason: A form of 萃 }
+忄: { add: [xīn], reason: A form of 心 }
+扌: { add: [shǒu], reason: A form of 手 }
+氵: { add: [shuǐ], reason: A form of 水 }
+艹: { add: [cǎo], reason: A form of 草 }
+罓: { add: [wǎng], reason: A form of 网 }
+禇: { add: [chǔ], reason: A form of 褚 }
+鄓: { add: [jú], reason: A form of 郹 }
+诶: { add: [ēi, ěi, èi], reason: CC-CEDICT gives the sense this reading }
+笩: { add: [pèi], reason: 康熙字典 gives the sense this reading }
+胐: { add: [kū], reason: 康熙字典 gives the sense this reading }
+褁: { add: [zhí], reason: 康熙字典 gives the sense this reading }
+飹: { add: [liǔ], reason: 康熙字典 gives the sense this reading }
+蚵: { add: [é], reason: CC-CEDICT gives the sense this reading }
+鈽: { add: [bù], reason: CC-CEDICT gives the sense this reading }
+钸: { add: [bù], reason: CC-CEDICT gives the sense this reading }

@@ -15,25 +15,31 @@ const correctionSchema = z.strictObject({
   reason: z.string().min(1),
 });
 
+const loadCorrections = memoize(
+  () => new Map(Object.entries(readDataFile(CORRECTIONS_FILE, z.record(z.string(), correctionSchema)))),
+);
+
+function applyCorrection(character: string, sourceReadings: string[]): string[] {
+  const { add = [], remove = [] } = loadCorrections().get(character) ?? {};
+  const redundantReadings = [
+    ...add.filter((reading) => sourceReadings.includes(reading)),
+    ...remove.filter((reading) => !sourceReadings.includes(reading)),
+  ];
+  assertNoProblems(
+    redundantReadings.map(
+      (reading) => `${CORRECTIONS_FILE}: ${character}: the correction of "${reading}" changes nothing`,
+    ),
+  );
+  return [...sourceReadings.filter((reading) => !remove.includes(reading)), ...add];
+}
+
 /** Returns the readings of each standard character. The lexicon, not this list, sets their order. */
 export const loadStandardReadings = memoize((): Map<string, string[]> => {
   const { kTGHZ2013 } = loadUnihanReadings();
-  const readings = new Map([...loadStandardLevels().keys()].map((key) => [key, kTGHZ2013.get(key) ?? []]));
-  const corrections = readDataFile(CORRECTIONS_FILE, z.record(z.string(), correctionSchema));
-  const problems: string[] = [];
-  for (const [character, { add, remove }] of Object.entries(corrections)) {
-    const sourceReadings = readings.get(character) ?? [];
-    const redundantReadings = [
-      ...add.filter((reading) => sourceReadings.includes(reading)),
-      ...remove.filter((reading) => !sourceReadings.includes(reading)),
-    ];
-    for (const reading of redundantReadings) {
-      problems.push(`${CORRECTIONS_FILE}: ${character}: the correction of "${reading}" changes nothing`);
-    }
-    readings.set(character, [...sourceReadings.filter((reading) => !remove.includes(reading)), ...add]);
-  }
-  assertNoProblems(problems);
-  return readings;
+  const characters = [...loadStandardLevels().keys()];
+  return new Map(
+    characters.map((character) => [character, applyCorrection(character, kTGHZ2013.get(character) ?? [])]),
+  );
 });
 
 /** Returns the readings that `character` has when the lexicon has no entry for it, the most customary first. */
@@ -44,16 +50,17 @@ export function getDefaultReadings(character: string): string[] {
   return [...new Set([...customaryReadings.filter((reading) => readings.includes(reading)), ...readings])];
 }
 
+function listNonStandardReadings(character: string): string[] {
+  const { kXHC1983, kMandarin, kHanyuPinyin } = loadUnihanReadings();
+  const relations = loadFormRelations().get(character) ?? [];
+  const readings = new Set([
+    ...[kXHC1983, kMandarin, kHanyuPinyin].flatMap((source) => source.get(character) ?? []),
+    ...relations.flatMap(({ standard }) => loadStandardReadings().get(standard) ?? []),
+  ]);
+  return applyCorrection(character, [...readings]);
+}
+
 /** Returns the readings that a lexicon entry for `character` may define. */
 export function getAttestedReadings(character: string): string[] {
-  const standardReadings = loadStandardReadings();
-  const { kXHC1983, kMandarin, kHanyuPinyin } = loadUnihanReadings();
-  return (
-    standardReadings.get(character) ?? [
-      ...new Set([
-        ...[kXHC1983, kMandarin, kHanyuPinyin].flatMap((readings) => readings.get(character) ?? []),
-        ...(loadFormRelations().get(character) ?? []).flatMap(({ standard }) => standardReadings.get(standard) ?? []),
-      ]),
-    ]
-  );
+  return loadStandardReadings().get(character) ?? listNonStandardReadings(character);
 }

@@ -19,9 +19,10 @@ export const loadFormRelations = memoize((): Map<string, FormRelation[]> => {
   const queryRelations = (sql: string): Map<string, FormRelation[]> =>
     groupBy(queryMojidata<FormRelation>(sql).filter(isApplicable), (relation) => relation.form);
 
+  // Unihan maps 戠 to 只, which replaces it only as a component (識 to 识).
   const unihanRelations = queryRelations(`
     SELECT UCS AS form, value AS standard, 'traditional' AS kind
-    FROM unihan_variant WHERE property = 'kSimplifiedVariant' ORDER BY 1, 2`);
+    FROM unihan_variant WHERE property = 'kSimplifiedVariant' AND UCS <> '戠' ORDER BY 1, 2`);
   const officialRelations = queryRelations(`
     SELECT 异体字 AS form, 规范字 AS standard, MIN(IIF(异体字 = 繁体字, 'traditional', 'variant')) AS kind
     FROM tghb_variants GROUP BY 1, 2 ORDER BY kind, 序号`);
