@@ -27,7 +27,7 @@
     拿主意(yi) 馊主意(yi) 打主意(yi) 碰运气(qi) 山药(yao)蛋 赔不是(shi) 玫瑰(gui)花 乔装打扮(ban) 红高粱(liang)
     耍脾气(qi) 机灵(ling)鬼 小气(qi)鬼 早上(shang)好 葫芦(lu)丝 枇杷(pa)膏 竹篱笆(ba) 挖空心思(si) 铁蒺藜(li) 车轱辘(lu)
     到时候(hou) 天底下(xia) 组成部分(fen) 一小部分(fen) 费力气(qi) 血缘关系(xi) 心里头(tou) 皮包骨头(tou) 二十四节气(qi)
-    乡下(xia)人 鹌鹑(chun)蛋
+    乡下(xia)人 鹌鹑(chun)蛋 眨眼睛(jing)
 - reason: Textbooks print the full tone where the preferred source has a neutral one
   words: >-
     哈哈(hā) 熟悉(xī) 气氛(fēn) 喉咙(lóng) 樱桃(táo) 妈咪(mī) 茉莉(lì)花 茉莉(lì)花茶 逍遥自在(zài) 结结巴巴(bā)

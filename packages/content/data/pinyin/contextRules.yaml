@@ -159,8 +159,6 @@
   - { reading: dāi, after: '在|下去|[了不]', example: 待在原地 }
 应:
   - { reading: yìng, before: 跟着, example: 跟着应一声 }
-睛:
-  - { reading: jing, before: 眼, example: 星星眨眼睛 }
 散:
   - { reading: sǎn, before: 松又, example: 又松又散 }
 

@@ -1,10 +1,11 @@
-import { alignPinyin } from '@tiantian/core';
+import { alignPinyin, listHanCharacters } from '@tiantian/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { parseMarkedText } from '../sources/markedText';
+import { annotateText } from './annotateText';
 import { loadContextRules } from './contextRules';
-import { getTextPinyin } from './textPinyin';
+import { getTextPinyin, loadLexiconDictionary } from './textPinyin';
 
 function getPinyin(text: string, headword = '', headwordPinyin = '') {
   const syllables = headwordPinyin.split(' ');
@@ -93,8 +94,9 @@ describe('context rules', () => {
   );
 
   it.each(cases)('read $word as $reading in $example', ({ word, reading, example }) => {
-    const start = example.lastIndexOf(word);
-    const annotations = alignPinyin(example, getPinyin(example)).slice(start, start + word.length);
-    expect(annotations.map(({ pinyin }) => pinyin).filter(Boolean)).toEqual(reading === 'r' ? [] : reading.split(' '));
+    const expected = reading.split(' ');
+    const startIndex = listHanCharacters(example.slice(0, example.lastIndexOf(word))).length;
+    const syllables = annotateText(example, [], loadLexiconDictionary());
+    expect(syllables.slice(startIndex, startIndex + expected.length)).toEqual(expected);
   });
 });
