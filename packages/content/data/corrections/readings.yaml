@@ -14,7 +14,7 @@
 说: { add: [yuè], reason: Used in 不亦说乎 }
 姥: { add: [mǔ], reason: Used in 天姥山 }
 桔: { add: [jú], reason: Used in 桔子 }
-混: { add: [hún], reason: Used in 混水摸鱼 }
+混: { add: [hún], reason: Alternative spelling of 浑 }
 隆: { add: [lōng], reason: Used in 黑咕隆咚 }
 嘀: { add: [dī], reason: Used in 嘀嗒 }
 暴: { add: [pù], reason: Used in 一暴十寒 }
