@@ -9,6 +9,7 @@
     同行(xíng) 同行(háng) 好(hǎo)吃 好(hào)吃 转(zhuǎn)向 转(zhuàn)向 分子(zǐ) 分(fèn)子(zǐ)
 - reason: The neutral tone is standard, and the preferred source omits it
   words: >-
+    口袋(dai) 挖苦(ku)
     告诉(su) 名字(zi) 主意(yi) 晌午(wu) 早上(shang) 晚上(shang) 清楚(chu) 打扮(ban) 脑袋(dai) 厉害(hai) 关系(xi)
     学生(sheng) 扁担(dan) 棉花(hua) 和尚(shang) 铁匠(jiang) 木匠(jiang) 石匠(jiang) 运气(qi) 养活(huo) 比画(hua)
     唾沫(mo) 尺寸(cun) 分寸(cun) 价钱(qian) 架势(shi) 厚实(shi) 舒坦(tan) 数落(luo) 眨巴(ba) 泥巴(ba) 哼唧(ji) 扒拉(la)
