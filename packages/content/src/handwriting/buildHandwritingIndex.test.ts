@@ -1,10 +1,10 @@
 import { createRandom, decodeHandwritingIndex, MAX_HANDWRITING_STROKES, recognizeCharacter } from '@tiantian/core';
 import { describe, expect, it } from 'vitest';
 
+import { loadStandardLevels } from '../sources/mojidata';
 import { buildHandwritingIndex, readScreenMedians } from './buildHandwritingIndex';
 import { distortCharacter } from './distortion';
 import { mergeStrokes, omitStroke, shuffleStrokes, splitStroke } from './strokeEdits';
-import { loadStandardLevels } from '../sources/mojidata';
 
 // The standard table starts with the characters of fewest strokes, which are the easiest to confuse.
 const CHARACTERS = [...loadStandardLevels().keys()].slice(0, 600);

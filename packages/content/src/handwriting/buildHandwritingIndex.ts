@@ -12,12 +12,12 @@ import {
   toPolyline,
 } from '@tiantian/core';
 
-import { distortCharacter } from './distortion';
-import { averageFeatures, type FeatureClass, fitProjection } from './fitProjection';
 import { loadCharacterRanks } from '../sources/frequency';
 import { loadStandardLevels } from '../sources/mojidata';
 import { readStrokeOutlines } from '../sources/strokeOutlines';
 import { listCharacters } from '../transforms/characterSet';
+import { distortCharacter } from './distortion';
+import { averageFeatures, type FeatureClass, fitProjection } from './fitProjection';
 
 /** More samples lengthen the build and barely improve accuracy. */
 const SAMPLES_PER_CHARACTER = 3;

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { extractFeatures } from './features';
-import { normalizeStrokes } from './normalizeStrokes';
 import { parsePolyline } from '../geometry/parsePolyline.fixture';
 import { mapPoints, reversePolyline } from '../geometry/polyline';
+import { extractFeatures } from './features';
+import { normalizeStrokes } from './normalizeStrokes';
 
 const STROKES = ['50,10 51,80', '15,40 17,83 85,78', '86,40 84,90'].map(parsePolyline);
 const computeFeatures = (strokes) => extractFeatures(normalizeStrokes(strokes));

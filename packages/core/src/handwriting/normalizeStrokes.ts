@@ -1,6 +1,6 @@
-import { computeInkMoments } from './inkMoments';
 import { forEachSegment, mapPoints, measureLength, type Polyline } from '../geometry/polyline';
 import { limitPointCount, simplifyPolyline } from '../geometry/simplify';
+import { computeInkMoments } from './inkMoments';
 
 /** Deviations below this fraction of the character's size are touch noise. */
 const NOISE_TOLERANCE = 0.012;

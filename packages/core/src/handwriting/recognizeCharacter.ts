@@ -1,3 +1,4 @@
+import type { Polyline } from '../geometry/polyline';
 import { projectFeatures } from './embedding';
 import { extractFeatures } from './features';
 import { type HandwritingIndex, readTemplateStrokes } from './handwritingIndex';
@@ -6,7 +7,6 @@ import { findShortlist, type ShortlistEntry } from './shortlist';
 import { assignStrokes, type StrokeAssignment, warpTemplate } from './strokeAssignment';
 import type { StrokeDescriptor } from './strokeDescriptor';
 import { listHypotheses } from './strokeHypotheses';
-import type { Polyline } from '../geometry/polyline';
 
 /** The most complex character in the index has 33 strokes; the rest is allowance for split ones. */
 export const MAX_HANDWRITING_STROKES = 40;

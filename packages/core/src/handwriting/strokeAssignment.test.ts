@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { parsePolyline } from '../geometry/parsePolyline.fixture';
 import { assignStrokes, warpTemplate } from './strokeAssignment';
 import { encodeStroke, readDescriptor } from './strokeDescriptor';
 import { listHypotheses } from './strokeHypotheses';
-import { parsePolyline } from '../geometry/parsePolyline.fixture';
 
 // The strokes of 口 in normalized coordinates.
 const LEFT = '-0.6,-0.6 -0.6,0.6';

@@ -1,6 +1,6 @@
-import { encodeStroke, readDescriptor, type StrokeDescriptor } from './strokeDescriptor';
 import { getPoint, measureDistance, measureLength, type Polyline, reversePolyline } from '../geometry/polyline';
 import { findVertexIndexes } from '../geometry/simplify';
+import { encodeStroke, readDescriptor, type StrokeDescriptor } from './strokeDescriptor';
 
 /** A vertex this far from its chord, in normalized units, is a corner where two joined strokes may meet. */
 const CORNER_TOLERANCE = 0.1;

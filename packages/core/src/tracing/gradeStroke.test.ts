@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { gradeStroke } from './gradeStroke';
 import { parsePolyline } from '../geometry/parsePolyline.fixture';
+import { gradeStroke } from './gradeStroke';
 
 const MEDIANS = {
   十: ['120,420 900,450', '500,820 510,-40'],
   三: ['320,650 720,680', '330,390 700,420', '120,130 920,150'],
+  乚: ['300,700 310,200 700,200 620,480'],
   习: ['250,700 760,730 720,60 580,130', '330,560 450,470', '220,220 580,380'],
 };
 
@@ -18,8 +19,8 @@ describe('gradeStroke', () => {
     expect(gradePoints('十', '180,350 300,390 450,340 600,400 850,360')).toBe('correct');
   });
 
-  it('accepts a stroke without its hook', () => {
-    expect(gradePoints('习', '250,700 760,700 750,60')).toBe('correct');
+  it('accepts a stroke without its large Kaiti hook', () => {
+    expect(gradePoints('乚', '300,700 300,210 680,160')).toBe('correct');
   });
 
   it('accepts a dot drawn vertically', () => {

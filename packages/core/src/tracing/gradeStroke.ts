@@ -1,6 +1,6 @@
-import { computeStrokeCost, type PracticeMode } from './strokeCost';
-import { computeMeanDotProduct, createShape, createStrokeShape, type Shape } from './strokeShape';
 import { interpolatePoint, measureDistance, type Point, type Polyline, reversePolyline } from '../geometry/polyline';
+import { computeStrokeCost, type PracticeMode } from './strokeCost';
+import { computeMeanDotProduct, createShape, createStrokeShape, listStrokeVariants, type Shape } from './strokeShape';
 
 export type StrokeVerdict = 'correct' | 'wrongOrder' | 'wrongDirection' | 'mismatch';
 
@@ -41,12 +41,14 @@ export function gradeStroke(
   acceptedStrokes: readonly Polyline[],
   mode: PracticeMode,
 ): StrokeVerdict {
-  const medianShapes = medians.map(createStrokeShape);
-  const alignPoint = fitAlignment(medianShapes, acceptedStrokes.map(createStrokeShape));
+  const alignPoint = fitAlignment(medians.map(createStrokeShape), acceptedStrokes.map(createStrokeShape));
   const drawn = createStrokeShape(stroke);
   const reversed: Shape = { ...drawn, points: reversePolyline(drawn.points) };
 
-  const matches = medianShapes.flatMap((median, index) => {
+  const variants = medians.flatMap((median, index) =>
+    listStrokeVariants(median).map((variant) => ({ median: createStrokeShape(variant), index })),
+  );
+  const matches = variants.flatMap(({ median, index }) => {
     // A child may continue from where they drew the accepted strokes, or from where the screen shows them.
     const positionError = Math.min(
       measureDistance(drawn.center, alignPoint(median.center)),

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { createPracticeState, reducePracticeState } from './practiceState';
 import { parsePolyline } from '../geometry/parsePolyline.fixture';
+import { createPracticeState, reducePracticeState } from './practiceState';
 
 const createDrawAction = (points) => ({ type: 'draw', stroke: parsePolyline(points) });
 const FIRST = createDrawAction('120,420 900,450');

@@ -1,6 +1,6 @@
+import { getPoint, measureDistance, type Polyline, toPolyline } from '../geometry/polyline';
 import { gradeStroke, type StrokeVerdict } from './gradeStroke';
 import type { PracticeMode } from './strokeCost';
-import { getPoint, measureDistance, type Polyline, toPolyline } from '../geometry/polyline';
 
 export type { PracticeMode, StrokeVerdict };
 

@@ -1,5 +1,5 @@
-import { computeMeanDotProduct, type Shape } from './strokeShape';
 import { computeCentroid, getPoint, measureDistance, type Point } from '../geometry/polyline';
+import { computeMeanDotProduct, type Shape } from './strokeShape';
 
 /** `trace` draws over the outline; `recall` draws in an empty grid. */
 export type PracticeMode = 'trace' | 'recall';

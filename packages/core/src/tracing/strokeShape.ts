@@ -2,14 +2,20 @@ import {
   computeCentroid,
   getPoint,
   measureDistance,
+  measureLength,
   type Point,
   type Polyline,
   resamplePolyline,
 } from '../geometry/polyline';
+import { findVertexIndexes } from '../geometry/simplify';
 
 const SHAPE_POINT_COUNT = 16;
 /** Movements shorter than this, in stroke-data units, are jitter. */
 const JITTER_RADIUS = 40;
+/** A hook follows the last corner of this depth, in stroke-data units. */
+const HOOK_CORNER_DEPTH = 50;
+/** A longer end, as a share of the stroke's length, is a main part such as the 竖 of 横折. */
+const MAX_HOOK_SHARE = 0.28;
 
 /** A sequence of points with its position separated from its form. */
 export interface Shape {
@@ -47,4 +53,11 @@ function removeJitter(stroke: Polyline): Polyline {
 /** Returns the shape of `stroke` with a fixed count of evenly spaced points, so that any two strokes correspond. */
 export function createStrokeShape(stroke: Polyline): Shape {
   return createShape(resamplePolyline(removeJitter(stroke), SHAPE_POINT_COUNT));
+}
+
+/** Lists the accepted forms of `median`. A Kaiti hook is much larger than a handwritten one, so it is optional. */
+export function listStrokeVariants(median: Polyline): Polyline[] {
+  const cornerIndex = findVertexIndexes(median, HOOK_CORNER_DEPTH).at(-2) ?? 0;
+  const hasHook = measureLength(median.slice(cornerIndex)) < MAX_HOOK_SHARE * measureLength(median);
+  return hasHook ? [median, median.slice(0, cornerIndex + 1)] : [median];
 }
