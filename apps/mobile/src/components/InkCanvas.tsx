@@ -1,10 +1,10 @@
 import type { Point, Polyline } from '@tiantian/core';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { useStrings } from '../locales/LocaleContext';
 import { useTheme } from '../theme/ThemeContext';
@@ -41,33 +41,42 @@ export function InkCanvas({ size, strokes = NO_STROKES, onStroke }: InkCanvasPro
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation]);
 
+  function clearFinishedInk(): void {
+    'worklet';
+    if (pointerId.get() === null) points.set([]);
+  }
+
   function commitStroke(stroke: Polyline): void {
     onStroke(stroke);
     // Keeping the live ink until the next frame covers the render that shows its replacement.
-    requestAnimationFrame(() => {
-      if (pointerId.get() === null) points.set([]);
-    });
-  }
-
-  function endStroke({ changedTouches }: GestureTouchEvent): void {
-    'worklet';
-    if (!changedTouches.some(({ id }) => id === pointerId.get())) return;
-    pointerId.set(null);
-    scheduleOnRN(commitStroke, points.get());
+    requestAnimationFrame(() => scheduleOnUI(clearFinishedInk));
   }
 
   const gesture = Gesture.Manual()
-    .onTouchesDown(({ changedTouches: [touch] }) => {
+    .onTouchesDown(({ changedTouches: [touch] }, stateManager) => {
       if (!touch || pointerId.get() !== null) return;
       pointerId.set(touch.id);
       points.set([[touch.x, touch.y]]);
+      stateManager.activate();
     })
     .onTouchesMove(({ changedTouches }) => {
       const touch = changedTouches.find(({ id }) => id === pointerId.get());
       if (touch && points.get().length < MAX_POINTS_PER_STROKE) points.set([...points.get(), [touch.x, touch.y]]);
     })
-    .onTouchesUp(endStroke)
-    .onTouchesCancelled(endStroke);
+    .onTouchesUp(({ changedTouches, numberOfTouches }, stateManager) => {
+      if (changedTouches.some(({ id }) => id === pointerId.get())) {
+        pointerId.set(null);
+        scheduleOnRN(commitStroke, points.get());
+      }
+      if (numberOfTouches === 0) stateManager.end();
+    })
+    // The system took the touch, for example for a call. The partial stroke is discarded.
+    .onTouchesCancelled((_, stateManager) => {
+      if (pointerId.get() === null) return;
+      pointerId.set(null);
+      points.set([]);
+      stateManager.fail();
+    });
 
   return (
     <GestureDetector gesture={gesture}>

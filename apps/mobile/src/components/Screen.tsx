@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStrings } from '../locales/LocaleContext';
@@ -78,6 +78,17 @@ export function FixedBody({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   return <View style={[styles.body, styles.fixedBody, { paddingBottom }]}>{children}</View>;
+}
+
+/** Ends above the keyboard. Under edge-to-edge, Android does not resize the window for it. */
+export function KeyboardAwareBody({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.column}>
+      {children}
+    </KeyboardAvoidingView>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

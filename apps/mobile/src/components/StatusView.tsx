@@ -7,6 +7,7 @@ import { ActionButton } from './buttons';
 import { Mascot } from './mascot/Mascot';
 import type { MascotPose } from './mascot/sprites';
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StatusViewProps {
   pose: MascotPose;
@@ -19,13 +20,14 @@ interface StatusViewProps {
 
 /** Fills a screen that has nothing to list: the mascot, what happened, and what to do next. */
 export function StatusView({ pose, title, hint, isTopAligned = false, action }: StatusViewProps): ReactElement {
+  useAnnouncement(title);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.container, !isTopAligned && styles.centered]}
     >
       <Mascot pose={pose} size={120} />
-      <ThemedText variant="kaiti" isCentered aria-live="polite" style={styles.title}>
+      <ThemedText variant="kaiti" isCentered style={styles.title}>
         {title}
       </ThemedText>
       {hint !== undefined && (

@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStrings } from '../locales/LocaleContext';
@@ -27,6 +27,8 @@ export function ToastHost(): ReactNode {
   useAnnouncement(toast?.getMessage(strings) ?? null);
   useEffect(() => {
     if (!toast) return;
+    // An open keyboard would cover the toast.
+    Keyboard.dismiss();
     const timeout = setTimeout(toastStore.dismiss, TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast, toastStore]);

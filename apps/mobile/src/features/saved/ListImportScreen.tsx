@@ -8,14 +8,13 @@ import {
 } from '@tiantian/core';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/buttons';
 import { Checkbox } from '../../components/Checkbox';
 import { QueryResult } from '../../components/ContentBoundary';
 import { LeaveGuard } from '../../components/dialogs/LeaveGuard';
-import { StackScreen, useBottomPadding } from '../../components/Screen';
+import { KeyboardAwareBody, StackScreen, useBottomPadding } from '../../components/Screen';
 import { WrappingRow } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { ThemedText } from '../../components/ThemedText';
@@ -73,7 +72,6 @@ function loadRecognition({ repo }: Content, message: string): Promise<Recognized
 export function ListImportScreen({ route, navigation }: RootScreenProps<'ListImport'>): ReactElement {
   const { listId } = route.params;
   const { listImport } = useStrings();
-  const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const { lists, changeLists } = useSavedLists();
   const [existingHeadwords] = useState(() => new Set(lists.find(({ id }) => id === listId)?.items.map(getHeadword)));
@@ -102,7 +100,7 @@ export function ListImportScreen({ route, navigation }: RootScreenProps<'ListImp
 
   return (
     <StackScreen title={listImport.title}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.form}>
+      <KeyboardAwareBody>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
@@ -152,7 +150,7 @@ export function ListImportScreen({ route, navigation }: RootScreenProps<'ListImp
             }
           />
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAwareBody>
       <LeaveGuard
         isActive={message.trim() !== '' && !isSaved}
         title={listImport.discardTitle}
@@ -164,7 +162,6 @@ export function ListImportScreen({ route, navigation }: RootScreenProps<'ListImp
 }
 
 const styles = StyleSheet.create({
-  form: { flex: 1 },
   body: { gap: 12, padding: SCREEN_PADDING },
   input: { height: 124, textAlignVertical: 'top' },
   choice: { alignItems: 'center', flexShrink: 1 },

@@ -7,9 +7,9 @@ import { openContentDatabase } from '@tiantian/core';
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Database } from 'node-sqlite3-wasm';
 
-import { bundledDatabaseFile } from './bundledDatabaseFile';
 import { CONTENT_VERSION } from '../../../assets/generated';
 import { BUILT_DATABASE_PATH } from '../../../test/nodeDatabase';
+import { bundledDatabaseFile } from './bundledDatabaseFile';
 
 jest.mock('expo-sqlite', () => ({
   deleteDatabaseAsync: jest.fn(),

@@ -36,8 +36,8 @@ it('reaches 船 under the index letter C', async () => {
 });
 
 it('speaks a toned syllable', async () => {
-  await pressButtons('Pinyin', 'm', 'ma', 'Listen to mǎ');
-  expect(listPlayedClips(device)).toEqual(['ma3.mp3']);
+  await pressButtons('Pinyin', 'm', 'mao', 'Listen to mǎo');
+  expect(listPlayedClips(device)).toEqual(['mao3.mp3']);
 });
 
 it('filters by the first and the second stroke', async () => {
@@ -53,7 +53,7 @@ it('explains a stroke count that no character has', async () => {
 });
 
 it.each([
-  ['pinyin', ['Pinyin', 'm', 'ma'], '馬'],
+  ['pinyin', ['Pinyin', 'm', 'mao'], '貓'],
   ['radical', ['Radical', /^囗 /], '國'],
   ['stroke count', ['Stroke count', '2 strokes'], '丂'],
 ])('adds rare characters to the %s list on request', async (_, buttonNames, rareCharacter) => {

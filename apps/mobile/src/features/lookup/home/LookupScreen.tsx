@@ -4,7 +4,7 @@ import { BackHandler, ScrollView, StyleSheet, type TextInput, View } from 'react
 
 import { ContentBoundary } from '../../../components/ContentBoundary';
 import { IdleMascot } from '../../../components/mascot/IdleMascot';
-import { Screen } from '../../../components/Screen';
+import { KeyboardAwareBody, Screen } from '../../../components/Screen';
 import { ThemedText } from '../../../components/ThemedText';
 import { useStrings } from '../../../locales/LocaleContext';
 import { SCREEN_PADDING } from '../../../theme/metrics';
@@ -91,9 +91,11 @@ function LookupContent(): ReactElement {
 export function LookupScreen(): ReactElement {
   return (
     <Screen>
-      <ContentBoundary>
-        <LookupContent />
-      </ContentBoundary>
+      <KeyboardAwareBody>
+        <ContentBoundary>
+          <LookupContent />
+        </ContentBoundary>
+      </KeyboardAwareBody>
     </Screen>
   );
 }
