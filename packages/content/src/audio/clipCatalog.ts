@@ -23,11 +23,20 @@ export interface SpokenSyllable extends Syllable {
 }
 
 const CATALOG_FILE_NAME = 'catalog.json';
+const DIRECTORY_PREFIX_LENGTH = 2;
 const ERHUA_SUFFIX = 'r';
 
 /** Returns a name that is valid for an Android resource: "hao3", "lv4", "ma5", or "hua1r" for huār. */
 export function getClipKey({ plain, tone, hasErhua = false }: SpokenSyllable): string {
   return `${plain.replace('ü', 'v')}${tone}${hasErhua ? ERHUA_SUFFIX : ''}`;
+}
+
+/**
+ * Returns the path of a clip in the audio directory: "hao3.mp3" gives "ha/hao3.mp3". Metro parses every file name in an
+ * asset's directory for each asset, so its bundling time is quadratic in the size of a directory.
+ */
+export function getClipPath(fileName: string): string {
+  return `${fileName.slice(0, DIRECTORY_PREFIX_LENGTH)}/${fileName}`;
 }
 
 export function createClipCatalog(clips: readonly Clip[]): ClipCatalog {

@@ -6,7 +6,14 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { loadStandardReadings } from '../transforms/readings';
 import { listAttestedKeys } from './attestedKeys';
-import { findSyllableClip, findWordClips, getClipKey, listSpokenSyllables, readClipCatalog } from './clipCatalog';
+import {
+  findSyllableClip,
+  findWordClips,
+  getClipKey,
+  getClipPath,
+  listSpokenSyllables,
+  readClipCatalog,
+} from './clipCatalog';
 import { listClipSources } from './clipSources';
 import { classifyTone } from './defects';
 import { createMp3Decoder } from './mp3';
@@ -60,7 +67,9 @@ describe('the written clips', () => {
 
   it('are the files in the catalog, with names that Android keeps distinct', () => {
     const fileNames = [...catalog.values()].flat().map((clip) => clip.fileName);
-    const validNames = readdirSync(directory).filter((fileName) => /^[a-z0-9_]+\.mp3$/.test(fileName));
+    const validNames = readdirSync(directory, { recursive: true })
+      .map((filePath) => path.basename(filePath))
+      .filter((fileName) => /^[a-z0-9_]+\.mp3$/.test(fileName));
     expect(fileNames.sort()).toEqual(validNames.sort());
   });
 
@@ -72,7 +81,7 @@ describe('the written clips', () => {
     ['hua4r', 4],
   ])('keep the contour of %s after encoding', async (key, tone) => {
     const decoder = await createMp3Decoder();
-    const { channelData, sampleRate } = decoder.decode(readFileSync(path.join(directory, `${key}.mp3`)));
+    const { channelData, sampleRate } = decoder.decode(readFileSync(path.join(directory, getClipPath(`${key}.mp3`))));
     const signal = { samples: channelData[0], sampleRate };
     expect(classifyTone(analyseUtterance(signal, { plain: key, tone }, FEMALE_VOICE))).toBe(tone);
   });

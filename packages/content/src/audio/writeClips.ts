@@ -5,7 +5,7 @@ import { groupBy } from '@tiantian/core';
 import { createMp3Encoder } from 'wasm-media-encoders';
 
 import { listAttestedKeys } from './attestedKeys';
-import { type Clip, writeClipCatalog } from './clipCatalog';
+import { type Clip, getClipPath, writeClipCatalog } from './clipCatalog';
 import { type ClipSource, listClipSources } from './clipSources';
 import { encodeMp3 } from './mp3';
 import { listRecordings, loadRecordings } from './recordings';
@@ -14,14 +14,15 @@ import { renderClip } from './utterance';
 
 /** Writes one MP3 file per source, then the catalog. Only the main clip of a key has no voice in its file name. */
 export async function encodeClips(outputDirectory: string, sources: readonly ClipSource[]): Promise<void> {
-  mkdirSync(outputDirectory, { recursive: true });
   const encoder = await createMp3Encoder();
   const clips: Clip[] = [];
   for (const alternatives of groupBy(sources, (source) => source.key).values()) {
     for (const [index, { key, utterance, isDerived }] of alternatives.entries()) {
       const { name } = utterance.voice;
       const fileName = index === 0 ? `${key}.mp3` : `${key}_${name}.mp3`;
-      writeFileSync(path.join(outputDirectory, fileName), encodeMp3(encoder, renderClip(utterance)));
+      const filePath = path.join(outputDirectory, getClipPath(fileName));
+      mkdirSync(path.dirname(filePath), { recursive: true });
+      writeFileSync(filePath, encodeMp3(encoder, renderClip(utterance)));
       clips.push({ key, fileName, voice: name, isDerived });
     }
   }
