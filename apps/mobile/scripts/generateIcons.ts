@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { APP_DIRECTORY } from './paths';
 import { getSpritePath, MASCOT_SPRITES, SPRITE_SIZE } from '../src/components/mascot/sprites';
 import { DARK_PALETTE, LIGHT_PALETTE, MASCOT_PALETTE, type Palette } from '../src/theme/palettes';
+import { APP_DIRECTORY } from './paths';
 
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'assets/icons');
 const IMAGE_SIZE = 1024;
