@@ -36,7 +36,7 @@ export async function loadMedians(char) {
   return medians;
 }
 
-export async function dragPointer(page, [start, ...points], stepCount = 2) {
+async function dragPointer(page, [start, ...points], stepCount = 2) {
   await page.mouse.move(...start);
   await page.mouse.down();
   for (const point of points) await page.mouse.move(...point, { steps: stepCount });

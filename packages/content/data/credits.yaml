@@ -29,9 +29,8 @@
   notice: Published by MDBG; based on CEDICT © 1997, 1998 Paul Andrew Denisowski. Pinyin taken from it and glosses translated from it are shared under the same licence, creativecommons.org/licenses/by-sa/4.0/.
 - name: pinyin-pro
   use: { en: Pinyin of words and sentences, zh-Hans: 词语和句子的拼音 }
-  license: MIT, ISC
-  notice: The packages pinyin-pro (MIT) and @pinyin-pro/data (ISC).
-  licenseFiles: [node_modules/pinyin-pro/LICENSE]
+  license: ISC
+  notice: The modern word list of the package @pinyin-pro/data, which declares the ISC licence.
 - name: Jun Da, jieba
   use: { en: Character and word frequency, zh-Hans: 字频和词频 }
   license: MIT

@@ -31,7 +31,7 @@ const ROWS = [
   [CHARACTER_WITHOUT_STROKE_DATA, '25121413344', 'leftRight', 131, '虫', 5, { bié: '一种绿色甲虫。' }],
 ];
 
-export function getClipFile(pinyin) {
+function getClipFile(pinyin) {
   const { plain, tone } = parseSyllable(pinyin);
   return `${plain.replace('ü', 'v')}${tone}.mp3`;
 }

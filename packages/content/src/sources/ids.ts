@@ -57,7 +57,7 @@ export function expandNode(node: IdsNode): IdsComposition | null {
 }
 
 /** Lists the leaves of `node` in sequence order, without decomposing them. */
-export function listLeaves(node: IdsNode): string[] {
+function listLeaves(node: IdsNode): string[] {
   return typeof node === 'string' ? [node] : node.operands.flatMap(listLeaves);
 }
 
