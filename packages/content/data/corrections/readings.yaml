@@ -21,7 +21,7 @@
 镐: { add: [hào], reason: Used in 镐京 }
 稽: { add: [qǐ], reason: Used in 稽首 }
 缴: { add: [zhuó], reason: Used in 弓缴 in the textbook passage 学弈 }
-颤: { add: [zhàn], reason: Used in 打颤 }
+颤: { add: [zhàn], reason: Alternative spelling of 战 in 打战 }
 委: { add: [wēi], reason: Used in 虚与委蛇 }
 蛇: { add: [yí], reason: Used in 虚与委蛇 }
 拗: { add: [ǎo], reason: Used in 拗断 }
