@@ -19,7 +19,7 @@ test.describe('handwriting lookup', () => {
 
   test('recognises the remaining strokes after Undo', async ({ page }) => {
     await drawStrokes(page, await loadMedians('本'));
-    await pressControl(page, 'Undo stroke');
+    await pressControl(page, 'Undo');
     await expect(page.getByTestId('candidates').getByRole('button').first()).toHaveAccessibleName('木 mù');
   });
 

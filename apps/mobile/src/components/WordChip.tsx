@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '../locales/LocaleContext';
-import { CORNER_RADIUS } from '../theme/metrics';
+import { CORNER_RADIUS, TILE_GAP } from '../theme/metrics';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { PlainButton } from './buttons';
 import { RubyCharacter } from './RubyText';
@@ -40,7 +40,12 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
           </PlainButton>
         ))}
       </View>
-      <PlainButton aria-label={strings.word.open(text)} onPress={() => openEntry(text)} style={styles.arrow}>
+      <PlainButton
+        aria-label={strings.word.open(text)}
+        hitSlop={{ right: TILE_GAP }}
+        onPress={() => openEntry(text)}
+        style={styles.arrow}
+      >
         <ThemedIcon icon={ChevronRight} color="foregroundMuted" size={16} />
       </PlainButton>
     </View>
@@ -50,12 +55,12 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
 const useStyles = createThemedStyles((colors) => ({
   chip: { backgroundColor: colors.surfaceMuted, borderRadius: CORNER_RADIUS, flexDirection: 'row', maxWidth: '100%' },
   characters: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap' },
-  character: { alignItems: 'center', justifyContent: 'flex-end', minWidth: 44, paddingVertical: 3 },
+  character: { alignItems: 'center', justifyContent: 'flex-end', minWidth: 40, paddingVertical: 3 },
   arrow: {
     alignItems: 'center',
     borderLeftColor: colors.card,
     borderLeftWidth: 1,
     justifyContent: 'center',
-    width: 44,
+    width: 30,
   },
 }));

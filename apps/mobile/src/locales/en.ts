@@ -177,7 +177,7 @@ export const EN_STRINGS = {
     emptyPrompt: 'Draw the character. Any stroke order works.',
     candidatesPrompt: 'Which one is it? Tap to see.',
     limitPrompt: 'That’s a lot of strokes! Undo one or clear.',
-    undo: 'Undo stroke',
+    undo: 'Undo',
     clear: 'Clear',
   },
   saved: {
@@ -214,7 +214,7 @@ export const EN_STRINGS = {
   },
   listImport: {
     open: 'Add',
-    title: 'Add characters and words',
+    title: 'Add to this list',
     label: 'Type, or paste the teacher’s message',
     placeholder: '1. 晴天  2. 眼睛  3. 保护',
     preview: 'Untick any you don’t need',

@@ -12,6 +12,9 @@ import { useStrings } from '../../locales/LocaleContext';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
+/** Longer answers, which are the English ones, need smaller type to fit a third of a small phone. */
+const MAX_LARGE_ANSWER_LENGTH = 4;
+
 function AnswerLabel({ text }: { text: string }): ReactElement {
   return (
     <ThemedText variant="caption" color="foregroundMuted" isCompact isCentered>
@@ -21,10 +24,11 @@ function AnswerLabel({ text }: { text: string }): ReactElement {
 }
 
 function Answer({ label, value, isPinyin }: { label: string; value: string; isPinyin?: boolean }): ReactElement {
+  const textVariant = value.length > MAX_LARGE_ANSWER_LENGTH ? 'label' : 'heading';
   return (
     <View accessible aria-label={`${label}: ${value}`} style={useStyles().cell}>
       <AnswerLabel text={label} />
-      <ThemedText variant={isPinyin ? 'pinyinBold' : 'heading'} isCompact isCentered>
+      <ThemedText variant={isPinyin ? 'pinyinBold' : textVariant} isCompact isCentered>
         {value}
       </ThemedText>
     </View>
@@ -76,7 +80,10 @@ export function AnswerCard({ character }: { character: Character }): ReactElemen
       {radical && (
         <View style={[styles.row, styles.lowerRow]}>
           <RadicalLink radical={radical} label={entry.radical} style={styles.cell}>
-            <AnswerLabel text={`${entry.radical} · ${radical.name}`} />
+            <View style={styles.radicalLabel}>
+              <AnswerLabel text={`${entry.radical} · `} />
+              <AnswerLabel text={radical.name} />
+            </View>
             <RadicalForm form={radical.form} />
           </RadicalLink>
           {divider}
@@ -120,6 +127,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 2,
     paddingVertical: 10,
   },
+  radicalLabel: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   radicalForm: { alignItems: 'center', flexDirection: 'row', gap: 5, marginVertical: -2 },
   alternatives: {
     alignItems: 'center',

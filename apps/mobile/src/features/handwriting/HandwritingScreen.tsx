@@ -19,7 +19,9 @@ import { useContentQuery } from '../../services/useContentQuery';
 import { CORNER_RADIUS, OUTLINE_WIDTH } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
-const CANDIDATE_COUNT = 10;
+const CANDIDATE_ROW_COUNT = 2;
+/** Fills the rows on a tablet. */
+const MAX_CANDIDATE_COUNT = 18;
 /** The header, prompt, one row of candidates and the buttons. */
 const RESERVED_HEIGHT = 318;
 
@@ -27,7 +29,7 @@ async function loadCandidates(
   { repo, loadHandwritingIndex }: Content,
   strokes: Polyline[],
 ): Promise<CharacterSummary[]> {
-  return repo.getSummaries(recognizeCharacter(await loadHandwritingIndex(), strokes, CANDIDATE_COUNT));
+  return repo.getSummaries(recognizeCharacter(await loadHandwritingIndex(), strokes, MAX_CANDIDATE_COUNT));
 }
 
 function getPromptKey(strokeCount: number): 'emptyPrompt' | 'candidatesPrompt' | 'limitPrompt' {
@@ -38,7 +40,8 @@ function getPromptKey(strokeCount: number): 'emptyPrompt' | 'candidatesPrompt' |
 export function HandwritingScreen(): ReactElement {
   const styles = useStyles();
   const { handwriting } = useStrings();
-  const { tileWidth } = useGlyphTileColumns();
+  const { columnCount, tileWidth } = useGlyphTileColumns();
+  const slotCount = CANDIDATE_ROW_COUNT * columnCount;
   const canvasSize = useCanvasSize(RESERVED_HEIGHT);
   const [strokes, setStrokes] = useState<Polyline[]>([]);
   const query = useContentQuery(loadCandidates, strokes);
@@ -58,10 +61,10 @@ export function HandwritingScreen(): ReactElement {
               <ScrollView>
                 <WrappingRow testID="candidates">
                   {candidates.length === 0 &&
-                    Array.from({ length: CANDIDATE_COUNT }, (_, index) => (
+                    Array.from({ length: slotCount }, (_, index) => (
                       <View key={index} style={[styles.emptySlot, { width: tileWidth }]} />
                     ))}
-                  {candidates.map((candidate, index) => (
+                  {candidates.slice(0, slotCount).map((candidate, index) => (
                     <CharacterTile
                       key={index}
                       character={candidate}

@@ -7,7 +7,7 @@ import { toGridPoint } from '../../components/gridCoordinates';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { positionStrokeNumbers } from './positionStrokeNumbers';
 
-/** Above this many strokes the badges shrink, so that they do not hide the character. */
+/** With more strokes the badges shrink and only this many stay visible, so that they do not hide the character. */
 const DENSE_STROKE_COUNT = 12;
 
 interface StrokeNumbersProps {
@@ -28,6 +28,7 @@ export function StrokeNumbers({ medians, currentStroke, gridSize }: StrokeNumber
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {centers.slice(0, currentStroke).map(([x, y], index) => {
+        if (index < currentStroke - DENSE_STROKE_COUNT) return null;
         const isCurrent = index + 1 === currentStroke;
         return (
           <View

@@ -4,8 +4,13 @@ import { StyleSheet } from 'react-native';
 import { PressableCard } from '../../../components/OutlinedCard';
 import { WrappingRow } from '../../../components/Section';
 import { ThemedText } from '../../../components/ThemedText';
-import { useTileColumns } from '../../../components/useContentWidth';
+import { useContentWidth, useTileColumns } from '../../../components/useContentWidth';
 import { useTheme } from '../../../theme/ThemeContext';
+
+/** On a tablet the keys grow instead of forming more columns. */
+const MAX_COLUMN_COUNT = 6;
+const KEY_HEIGHT_RATIO = 0.75;
+const MIN_KEY_HEIGHT = 62;
 
 interface KeyGridProps<Value> {
   values: readonly Value[];
@@ -23,7 +28,8 @@ export function KeyGrid<Value extends string | number>({
   getLabel = String,
   onSelect,
 }: KeyGridProps<Value>): ReactElement {
-  const { tileWidth } = useTileColumns(minKeyWidth);
+  const { tileWidth } = useTileColumns(Math.max(minKeyWidth, useContentWidth() / (MAX_COLUMN_COUNT + 1)));
+  const height = Math.max(MIN_KEY_HEIGHT, tileWidth * KEY_HEIGHT_RATIO);
   const backgroundColor = useTheme().colors[`${color}Container`];
   return (
     <WrappingRow style={styles.grid}>
@@ -32,7 +38,7 @@ export function KeyGrid<Value extends string | number>({
           key={value}
           aria-label={getLabel(value)}
           onPress={() => onSelect(value)}
-          style={[styles.key, { backgroundColor, width: tileWidth }]}
+          style={[styles.key, { backgroundColor, height, width: tileWidth }]}
         >
           <ThemedText variant="pinyinLarge" color={color} isCompact>
             {value}
@@ -45,5 +51,5 @@ export function KeyGrid<Value extends string | number>({
 
 const styles = StyleSheet.create({
   grid: { rowGap: 10 },
-  key: { alignItems: 'center', justifyContent: 'center', minHeight: 62 },
+  key: { alignItems: 'center', justifyContent: 'center' },
 });
