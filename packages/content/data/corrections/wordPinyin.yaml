@@ -23,21 +23,30 @@
     大方(fang) 道子(zi) 疲沓(ta) 体己(ji) 估衣(yi) 摆设(she) 前边(bian) 后边(bian) 左边(bian) 右边(bian) 上边(bian)
     下边(bian) 里边(bian) 外边(bian) 南边(bian) 西边(bian) 北边(bian) 差不(bu)多 差不(bu)离 冷不(bu)防 说不(bu)定
     引得(de) 难处(chu) 披散(san) 糊里(li)糊涂 盘缠(chan) 学问(wen) 书记(ji) 麻利(li) 方丈(zhang)
+    鞋匠(jiang) 皮匠(jiang) 灵便(bian) 过家家(jia) 莲蓬(peng) 薪水(shui) 门路(lu) 寿星(xing) 支使(shi) 丈母(mu)娘
+    磕巴(ba) 磕打(da) 袼褙(bei) 腌臜(za) 撺弄(nong) 逗弄(nong) 砚台(tai) 斗箕(ji) 斯文(wen) 干事(shi) 身上(shang)
+    排子(zi)车 黑咕(gu)隆咚 鼓鼓(gu)囊囊 土里(li)土气 邋里(li)邋遢(tā) 啰里(li)啰唆(suō)
 - reason: The word contains a word with a neutral tone
   words: >-
     拿主意(yi) 馊主意(yi) 打主意(yi) 碰运气(qi) 山药(yao)蛋 赔不是(shi) 玫瑰(gui)花 乔装打扮(ban) 红高粱(liang)
     耍脾气(qi) 机灵(ling)鬼 小气(qi)鬼 早上(shang)好 葫芦(lu)丝 枇杷(pa)膏 竹篱笆(ba) 挖空心思(si) 铁蒺藜(li) 车轱辘(lu)
     到时候(hou) 天底下(xia) 组成部分(fen) 一小部分(fen) 费力气(qi) 血缘关系(xi) 心里头(tou) 皮包骨头(tou) 二十四节气(qi)
-    乡下(xia)人 鹌鹑(chun)蛋 眨眼睛(jing)
+    乡下(xia)人 鹌鹑(chun)蛋 眨眼睛(jing) 山大(dài)王(wang)
 - reason: Textbooks print the full tone where the preferred source has a neutral one
   words: >-
     哈哈(hā) 熟悉(xī) 气氛(fēn) 喉咙(lóng) 樱桃(táo) 妈咪(mī) 茉莉(lì)花 茉莉(lì)花茶 逍遥自在(zài) 结结巴巴(bā)
     那边(biān) 大道理(lǐ) 呼啦(lā) 哇啦(lā) 刺(cī)啦(lā) 木樨(xī)肉 星星(xīng)之火 痛痛(tòng)快快 舒舒(shū)服(fú)服(fú)
+    魁梧(wú) 蹊跷(qiāo) 木吒(zhā)
 - reason: The preferred source confuses the syllable ér with 儿化
   words: 托儿(ér)所 屈戌儿(r)
 - reason: The preferred source has the wrong reading of a polyphone
   words: >-
     禾场(cháng) 吆五喝(hè)六 扇(shàn)坠 窗扇(shàn) 翻箱倒(dǎo)箧 出血(xuè) 必得(děi) 下咽(yàn) 好(hào)学 秃发(fà)
+    计量(liàng) 抛头露(lù)面 圩(xū)场(cháng) 转(zhuǎn)败为胜 眸子(zǐ) 诃子(zǐ)
+- reason: No source has a usable pronunciation, and the first reading of the polyphone is wrong
+  words: 剪发(fà) 邱少(shào)云 锹把(bà) 噂沓(tà) 黄澄(dèng)澄(dèng)
+- reason: The tone rule for 一 or 不 assumes the first reading of the next polyphone
+  words: 一唱一(yí)和(hè) 宁(nìng)死不(bù)降(xiáng)
     一(yí)哄(hòng)而散 硕果累(léi)累(léi) 造血(xuè) 抽血(xiě) 茁长(zhǎng)
 - reason: No source has the word, and its parts suggest another reading
   words: >-
