@@ -9,6 +9,8 @@ export const BUILT_DATABASE_PATH = path.join(__dirname, '../assets/generated/dic
 /** Implements SqlDatabase on Node's driver. */
 export function openNodeDatabase(filePath) {
   const database = new Database(filePath, { readOnly: true });
+  // Otherwise the driver creates and removes a lock directory for every query.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
   return {
     getAllAsync: async (sql, parameters) => database.all(sql, parameters),
     closeAsync: async () => database.close(),

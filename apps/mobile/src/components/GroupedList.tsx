@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { Pressable, type PressableProps, View, type ViewProps } from 'react-native';
 
 import { SCREEN_PADDING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/ThemeContext';
-import { ThemedIcon } from './ThemedIcon';
+import { Chevron } from './Chevron';
 import { ThemedText } from './ThemedText';
 
 export function GroupTitle({ title }: { title: string }): ReactElement {
@@ -58,7 +57,7 @@ export function LinkRow({ children, ...props }: PropsWithChildren<LinkRowProps>)
   return (
     <PressableRow {...props}>
       {children}
-      <ThemedIcon icon={ChevronRight} color="foregroundMuted" size={18} />
+      <Chevron />
     </PressableRow>
   );
 }

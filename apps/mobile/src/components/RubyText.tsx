@@ -7,18 +7,28 @@ import type { ColorToken } from '../theme/palettes';
 import { groupLineUnits } from './groupLineUnits';
 import { ThemedText } from './ThemedText';
 
-/** One character with its pinyin above it. */
+/** One character with its pinyin above it. An entry has hundreds, so each is a single native text of two lines. */
 export function RubyCharacter({ character, pinyin, color }: AnnotatedCharacter & { color?: ColorToken }): ReactElement {
+  const baseText = (
+    <ThemedText variant="kaiti" color={color} isContent>
+      {character}
+    </ThemedText>
+  );
+  if (pinyin === '') return baseText;
   return (
-    <View style={pinyin === '' ? styles.bareCell : styles.cell}>
-      {pinyin !== '' && (
-        <ThemedText variant="pinyinSmall" color="foregroundMuted" isContent>
-          {pinyin}
-        </ThemedText>
-      )}
-      <ThemedText variant="kaiti" color={color} isContent>
-        {character}
-      </ThemedText>
+    <ThemedText variant="pinyinSmall" color="foregroundMuted" isContent style={styles.annotated}>
+      {`${pinyin}\n`}
+      {baseText}
+    </ThemedText>
+  );
+}
+
+function renderLineUnit(unit: AnnotatedCharacter[], unitIndex: number): ReactElement | ReactElement[] {
+  const characters = unit.map((annotated, index) => <RubyCharacter key={index} {...annotated} />);
+  if (unit.length === 1) return characters;
+  return (
+    <View key={unitIndex} style={styles.unit}>
+      {characters}
     </View>
   );
 }
@@ -35,20 +45,13 @@ export function RubyText({ text, pinyin }: PinyinText): ReactElement {
   }
   return (
     <View accessible aria-label={text} accessibilityLanguage="zh-CN" style={styles.paragraph}>
-      {groupLineUnits(alignPinyin(text, pinyin)).map((unit, unitIndex) => (
-        <View key={unitIndex} style={styles.unit}>
-          {unit.map((annotated, index) => (
-            <RubyCharacter key={index} {...annotated} />
-          ))}
-        </View>
-      ))}
+      {groupLineUnits(alignPinyin(text, pinyin)).map(renderLineUnit)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  paragraph: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
-  unit: { flexDirection: 'row' },
-  cell: { alignItems: 'center', justifyContent: 'flex-end', minWidth: 28, paddingHorizontal: 2 },
-  bareCell: { justifyContent: 'flex-end' },
+  paragraph: { alignItems: 'flex-end', flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+  unit: { alignItems: 'flex-end', flexDirection: 'row' },
+  annotated: { minWidth: 28, paddingHorizontal: 2, textAlign: 'center' },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '../theme/metrics';
 import type { ColorToken } from '../theme/palettes';
-import { useTheme } from '../theme/ThemeContext';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import { useColorStyles, useVariantStyles } from '../theme/textStyles';
+import type { TextVariant } from '../theme/typography';
 
 interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,25 +25,15 @@ export function ThemedText({
   style,
   ...textProps
 }: ThemedTextProps): ReactElement {
-  const { colors, contentScale } = useTheme();
-  const scale = isContent ? contentScale : 1;
-  const variantStyle = TEXT_VARIANTS[variant];
+  const variantStyles = useVariantStyles(isContent);
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : undefined}
       {...textProps}
-      style={[
-        {
-          // Nested in bold text, a bundled font would inherit a weight that it lacks.
-          fontWeight: 'normal',
-          ...variantStyle,
-          color: colors[color],
-          fontSize: variantStyle.fontSize * scale,
-          lineHeight: variantStyle.lineHeight * scale,
-          textAlign: isCentered ? 'center' : undefined,
-        },
-        style,
-      ]}
+      style={[variantStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

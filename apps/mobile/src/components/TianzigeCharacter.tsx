@@ -1,4 +1,4 @@
-import { getCharId, type StrokeData } from '@tiantian/core';
+import { getCharId } from '@tiantian/core';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -20,11 +20,10 @@ interface TianzigeCharacterProps {
 export function TianzigeGlyph({
   char,
   size,
-  strokeData,
-}: TianzigeCharacterProps & { strokeData: StrokeData | null }): ReactElement {
+  outlines,
+}: TianzigeCharacterProps & { outlines: string[] | null }): ReactElement {
   const { colors } = useTheme();
-  if (strokeData)
-    return <Tianzige size={size} shapes={<Path d={strokeData.strokes.join('')} fill={colors.foreground} />} />;
+  if (outlines) return <Tianzige size={size} shapes={<Path d={outlines.join('')} fill={colors.foreground} />} />;
   return (
     <Tianzige size={size}>
       <ThemedText
@@ -38,14 +37,17 @@ export function TianzigeGlyph({
   );
 }
 
-async function loadGlyph({ repo }: Content, char: string): Promise<{ char: string; strokeData: StrokeData | null }> {
-  return { char, strokeData: await repo.getStrokes(getCharId(char)) };
+async function loadGlyph(
+  { outlineLoader }: Content,
+  char: string,
+): Promise<{ char: string; outlines: string[] | null }> {
+  return { char, outlines: await outlineLoader.load(getCharId(char)) };
 }
 
 /** A TianzigeGlyph that loads its own stroke data. */
 export function TianzigeCharacter({ char, size }: TianzigeCharacterProps): ReactElement {
   const query = useContentQuery(loadGlyph, char);
-  if (query.status === 'failed') return <TianzigeGlyph char={char} size={size} strokeData={null} />;
+  if (query.status === 'failed') return <TianzigeGlyph char={char} size={size} outlines={null} />;
   // A recycled list row still holds the result for its previous character.
   if (query.status === 'loading' || query.data.char !== char) return <Tianzige size={size} />;
   return <TianzigeGlyph {...query.data} size={size} />;

@@ -1,5 +1,4 @@
 import { alignPinyin, isHanCharacter, type PinyinText } from '@tiantian/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,8 +6,8 @@ import { useStrings } from '../locales/LocaleContext';
 import { CORNER_RADIUS, TILE_GAP } from '../theme/metrics';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { PlainButton } from './buttons';
+import { Chevron } from './Chevron';
 import { RubyCharacter } from './RubyText';
-import { ThemedIcon } from './ThemedIcon';
 import { useOpenEntry } from './useRootNavigation';
 
 interface WordChipProps extends PinyinText {
@@ -46,7 +45,7 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
         onPress={() => openEntry(text)}
         style={styles.arrow}
       >
-        <ThemedIcon icon={ChevronRight} color="foregroundMuted" size={16} />
+        <Chevron />
       </PlainButton>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { Point } from '@tiantian/core';
+import type { ColumnMajorTransformMatrix } from 'react-native-svg';
 
 /** The side of the stroke data's coordinate box. */
 const STROKE_BOX_SIZE = 1024;
@@ -7,7 +8,8 @@ const STROKE_BASELINE = 900;
 /** Space between the stroke box and the frame, in stroke units. */
 const MARGIN = 56;
 export const VIEW_BOX_SIZE = STROKE_BOX_SIZE + 2 * MARGIN;
-export const STROKE_TRANSFORM = `translate(${MARGIN}, ${MARGIN + STROKE_BASELINE}) scale(1, -1)`;
+/** Flips the y axis and adds the margin. react-native-svg would parse a transform string on every render. */
+export const STROKE_TRANSFORM: ColumnMajorTransformMatrix = [1, 0, 0, -1, MARGIN, MARGIN + STROKE_BASELINE];
 
 /** Converts a point in stroke coordinates to pixels in a grid of `size`. */
 export function toGridPoint([x = 0, y = 0]: readonly number[], size: number): Point {

@@ -8,11 +8,14 @@ import {
   type Search,
   type TonedSyllable,
 } from '@tiantian/core';
+import DataLoader from 'dataloader';
 
 export interface Content {
   repo: ContentRepo;
   syllables: TonedSyllable[];
   search: Search;
+  /** Batches the requests of one render into one query, so that the glyphs of a list appear together. */
+  outlineLoader: DataLoader<number, string[] | null>;
   /** Reads the index on first use and keeps it. */
   loadHandwritingIndex: () => Promise<HandwritingIndex>;
 }
@@ -30,6 +33,10 @@ async function createContent(repo: ContentRepo): Promise<Content> {
     repo,
     syllables,
     search: createSearch(repo, syllables),
+    outlineLoader: new DataLoader((charIds) => repo.getOutlines(charIds), {
+      cache: false,
+      batchScheduleFn: (dispatch) => queueMicrotask(dispatch),
+    }),
     loadHandwritingIndex: async () => (handwritingIndex ??= decodeHandwritingIndex(await repo.getHandwritingIndex())),
   };
 }

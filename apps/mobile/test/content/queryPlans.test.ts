@@ -11,6 +11,7 @@ const ARGUMENTS_BY_METHOD = {
   byStrokeCount: [12],
   getCharacter: [CHAR_ID],
   getStrokes: [CHAR_ID],
+  getOutlines: [[CHAR_ID]],
   getSummaries: [[CHAR_ID]],
   getMaxStrokeCount: [],
   listRadicals: [],

@@ -71,6 +71,11 @@ describe.each([
     expect(await repo.getStrokes(getCharId(CHARACTER_WITHOUT_STROKE_DATA))).toBeNull();
   });
 
+  it('returns outlines in the requested order, with null for missing ones', async () => {
+    const outlines = await repo.getOutlines(['木', CHARACTER_WITHOUT_STROKE_DATA, '人'].map(getCharId));
+    expect(outlines.map((strokes) => strokes && strokes.length)).toEqual([4, null, 2]);
+  });
+
   it('returns the summaries of known characters in the requested order', async () => {
     expect((await repo.getSummaries([...'水a山好'].map(getCharId))).map(({ pinyin }) => pinyin)).toEqual([
       'shuǐ',

@@ -26,6 +26,11 @@ function findCharacter(charId) {
   return FAKE_CHARACTERS.find(({ id }) => id === charId) ?? null;
 }
 
+function findStrokeData(charId) {
+  const character = findCharacter(charId);
+  return character && character.char !== CHARACTER_WITHOUT_STROKE_DATA ? createFakeStrokeData(character) : null;
+}
+
 function findWords(predicate) {
   return FAKE_WORDS.filter(predicate).map(toWordSummary);
 }
@@ -48,10 +53,8 @@ export function createFakeContentRepo() {
     byStrokeCount: async (strokeCount) =>
       CHARACTER_ROWS.filter((row) => row.strokeCount === strokeCount).sort(comparePinyin),
     getCharacter: async (charId) => findCharacter(charId),
-    async getStrokes(charId) {
-      const character = findCharacter(charId);
-      return character && character.char !== CHARACTER_WITHOUT_STROKE_DATA ? createFakeStrokeData(character) : null;
-    },
+    getStrokes: async (charId) => findStrokeData(charId),
+    getOutlines: async (charIds) => charIds.map((charId) => findStrokeData(charId)?.strokes ?? null),
     getSummaries: async (charIds, limit) =>
       charIds.flatMap((charId) => CHARACTER_ROWS.filter(({ id }) => id === charId)).slice(0, limit),
     getMaxStrokeCount: async () => Math.max(...CHARACTER_ROWS.map((row) => row.strokeCount)),

@@ -15,6 +15,11 @@ export interface ResolvedEntry {
   etymology: ResolvedEtymology | null;
 }
 
+export function getFirstReading({ character, readings: [reading] }: ResolvedEntry): string {
+  if (!reading) throw new Error(`Character ${character} has no reading`);
+  return reading.pinyin;
+}
+
 function resolveEtymology(etymology: LexiconEtymology | null): ResolvedEtymology | null {
   if (!etymology) return null;
   const { formation, components, text } = etymology;

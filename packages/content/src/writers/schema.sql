@@ -7,7 +7,6 @@ CREATE TABLE Character (
   char TEXT NOT NULL,
   level INTEGER, -- 1 to 3 in 通用规范汉字表, otherwise null
   pinyin TEXT NOT NULL, -- first reading
-  pinyinOrder INTEGER NOT NULL, -- position when all characters are sorted by first reading
   strokeCount INTEGER NOT NULL,
   strokeSequence TEXT NOT NULL,
   radicalId INTEGER NOT NULL REFERENCES Radical,
@@ -21,9 +20,11 @@ CREATE TABLE Character (
   etymologyPinyin TEXT
 );
 CREATE INDEX CharacterByRadical ON Character (radicalId);
--- Covers the stroke count list, which is the longest.
-CREATE INDEX CharacterByStrokeCount ON Character (strokeCount, pinyinOrder, char, level, pinyin, strokeSequence);
+CREATE INDEX CharacterByStrokeCount ON Character (strokeCount);
 CREATE INDEX CharacterByFrequency ON Character (frequencyRank);
+
+-- A list has up to 2,000 characters. One JSON value crosses into JavaScript several times faster than as many rows.
+CREATE TABLE StrokeCountList (strokeCount INTEGER PRIMARY KEY, matches TEXT NOT NULL);
 
 CREATE TABLE Reading (
   id INTEGER PRIMARY KEY,
@@ -33,7 +34,11 @@ CREATE TABLE Reading (
   pinyinPlain TEXT NOT NULL,
   tone INTEGER NOT NULL,
   audioFile TEXT,
-  hintWord TEXT
+  hintWord TEXT,
+  -- These repeat other tables, so that a search needs no join.
+  firstSense TEXT,
+  level INTEGER,
+  searchRank INTEGER NOT NULL
 );
 CREATE UNIQUE INDEX ReadingByCharacter ON Reading (charId, "order");
 CREATE INDEX ReadingByPinyin ON Reading (pinyinPlain, tone);

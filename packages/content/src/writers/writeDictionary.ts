@@ -8,6 +8,7 @@ import { resolveEntries } from '../transforms/entries';
 import { createCharacterTables } from '../transforms/tables/characterTables';
 import { createRadicalTables } from '../transforms/tables/radicalTables';
 import { createReadingTables } from '../transforms/tables/readingTables';
+import { createStrokeCountTable } from '../transforms/tables/strokeCountTable';
 import { createSyllableTable } from '../transforms/tables/syllableTable';
 import { createWordTables } from '../transforms/tables/wordTables';
 import { collectVocabulary } from '../transforms/vocabulary';
@@ -36,6 +37,7 @@ export function writeDictionary(outputDirectory: string): void {
     ...createCharacterTables(entries),
     ...createRadicalTables(),
     ...createReadingTables(entries, vocabulary, clips),
+    ...createStrokeCountTable(entries),
     ...createSyllableTable(entries, clips),
     ...createWordTables(vocabulary, clips),
   };

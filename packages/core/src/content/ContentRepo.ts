@@ -26,6 +26,8 @@ export interface ContentRepo {
   byStrokeCount(strokeCount: number): Promise<StrokeCountMatch[]>;
   getCharacter(charId: number): Promise<Character | null>;
   getStrokes(charId: number): Promise<StrokeData | null>;
+  /** `StrokeData.strokes` for each of `charIds`, in order, or null where there is no stroke data. */
+  getOutlines(charIds: readonly number[]): Promise<(string[] | null)[]>;
   /** The first reading of each known character, in the order of `charIds`. */
   getSummaries(charIds: readonly number[], limit?: number): Promise<CharacterSummary[]>;
   getMaxStrokeCount(): Promise<number>;

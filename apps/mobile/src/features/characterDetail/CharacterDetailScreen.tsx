@@ -1,10 +1,11 @@
 import { addRecentItem, type Character, type StrokeData } from '@tiantian/core';
 import Mail from 'lucide-react-native/icons/mail';
-import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { BannerCard } from '../../components/BannerCard';
 import { TextButton } from '../../components/buttons';
 import { QueryResult } from '../../components/ContentBoundary';
+import { Deferred } from '../../components/Deferred';
 import { SaveActions } from '../../components/saving/SaveActions';
 import { ScrollBody, StackScreen } from '../../components/Screen';
 import { StatusView } from '../../components/StatusView';
@@ -33,8 +34,6 @@ function EntryBody({ character, strokeData }: Entry): ReactElement {
   const { userStore } = useServices();
   const openEntry = useOpenEntry();
   const sendFeedback = useSendFeedback();
-  // The first render holds only what fits on a phone's screen, so that it appears sooner.
-  const isComplete = useDeferredValue(true, false);
 
   useAutoplay(character.readings.map(createSyllableUtterance)[0]);
   useEffect(() => {
@@ -56,19 +55,17 @@ function EntryBody({ character, strokeData }: Entry): ReactElement {
       ))}
       <AnswerCard character={character} />
       <StrokeOrderSection strokeSequence={character.strokeSequence} strokeData={strokeData} />
-      {isComplete && (
-        <>
-          <DefinitionSection character={character} />
-          <RelatedSections character={character} />
-          {character.etymology && <EtymologySection char={character.char} etymology={character.etymology} />}
-          <TextButton
-            label={entry.reportError}
-            icon={Mail}
-            color="foregroundMuted"
-            onPress={() => void sendFeedback(character.id)}
-          />
-        </>
-      )}
+      <DefinitionSection character={character} />
+      <Deferred>
+        <RelatedSections character={character} />
+        {character.etymology && <EtymologySection char={character.char} etymology={character.etymology} />}
+        <TextButton
+          label={entry.reportError}
+          icon={Mail}
+          color="foregroundMuted"
+          onPress={() => void sendFeedback(character.id)}
+        />
+      </Deferred>
     </ScrollBody>
   );
 }

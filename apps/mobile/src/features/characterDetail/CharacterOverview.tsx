@@ -44,7 +44,7 @@ export function CharacterOverview({
     <View style={styles.overview}>
       <View style={styles.row}>
         <View accessible role="img" aria-label={character.char} accessibilityLanguage="zh-CN">
-          <TianzigeGlyph char={character.char} strokeData={strokeData} size={gridSize} />
+          <TianzigeGlyph char={character.char} outlines={strokeData?.strokes ?? null} size={gridSize} />
         </View>
         <View style={styles.buttons}>
           {readingCards.slice(0, MAX_READINGS_BESIDE_GRID)}

@@ -2,6 +2,7 @@ import type { Character, Definition, Reading } from '@tiantian/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Deferred } from '../../components/Deferred';
 import { Mascot } from '../../components/mascot/Mascot';
 import { ContentCard } from '../../components/OutlinedCard';
 import { RubyText } from '../../components/RubyText';
@@ -48,6 +49,9 @@ function Sense({
 
 function ReadingCard({ reading, headword }: { reading: Reading; headword: string }): ReactElement {
   const styles = useStyles();
+  const [firstSense, ...otherSenses] = reading.definitions.map((definition, index) => (
+    <Sense key={index} definition={definition} senseNumber={index + 1} headword={headword} />
+  ));
   return (
     <ContentCard testID={`reading-${reading.pinyin}`} style={styles.card}>
       <View style={styles.cardHeader}>
@@ -56,9 +60,8 @@ function ReadingCard({ reading, headword }: { reading: Reading; headword: string
         </ThemedText>
         <SpeakerButton utterance={createSyllableUtterance(reading)} />
       </View>
-      {reading.definitions.map((definition, index) => (
-        <Sense key={index} definition={definition} senseNumber={index + 1} headword={headword} />
-      ))}
+      {firstSense}
+      <Deferred>{otherSenses}</Deferred>
     </ContentCard>
   );
 }
@@ -81,14 +84,14 @@ function NoDefinitionCard(): ReactElement {
 
 export function DefinitionSection({ character }: { character: Character }): ReactElement {
   const styles = useStyles();
-  const definedReadings = character.readings.filter((reading) => reading.definitions.length > 0);
+  const [firstCard, ...otherCards] = character.readings
+    .filter((reading) => reading.definitions.length > 0)
+    .map((reading) => <ReadingCard key={reading.id} reading={reading} headword={character.char} />);
   return (
     <Section title={useStrings().entry.meanings}>
       <View style={styles.cards}>
-        {definedReadings.length === 0 && <NoDefinitionCard />}
-        {definedReadings.map((reading) => (
-          <ReadingCard key={reading.id} reading={reading} headword={character.char} />
-        ))}
+        {firstCard ?? <NoDefinitionCard />}
+        <Deferred>{otherCards}</Deferred>
       </View>
     </Section>
   );

@@ -1,11 +1,11 @@
-import { type Formation, getCharId, parseSyllable } from '@tiantian/core';
+import { type Formation, getCharId } from '@tiantian/core';
 
 import { getRequired } from '../../getRequired';
 import { getTextPinyin } from '../../pinyin/textPinyin';
 import { loadCharacterRanks } from '../../sources/frequency';
 import { loadStandardLevels } from '../../sources/mojidata';
 import type { Row, Tables } from '../../writers/writeDatabase';
-import type { ResolvedEntry, ResolvedEtymology } from '../entries';
+import { getFirstReading, type ResolvedEntry, type ResolvedEtymology } from '../entries';
 import { loadRadicalIndex } from '../radicals/radicalIndex';
 import { loadSimilarCharacters } from '../similarCharacters';
 import { loadFormRelations } from '../standardForms';
@@ -21,19 +21,6 @@ const FORMATION_BY_NAME: Record<ResolvedEtymology['formation'], Formation | null
   未详: null,
 };
 
-function getFirstReading(entry: ResolvedEntry): string {
-  const [reading] = entry.readings;
-  if (!reading) throw new Error(`Character ${entry.character} has no reading`);
-  return reading.pinyin;
-}
-
-/** Dictionary order: letters, tone, stroke count, then stroke sequence. */
-function getPinyinSortKey(entry: ResolvedEntry): string {
-  const { plain, tone } = parseSyllable(getFirstReading(entry));
-  const strokeSequence = getRequired(loadStrokeSequences(), entry.character);
-  return [plain, tone, String(strokeSequence.length).padStart(2, '0'), strokeSequence, entry.character].join(' ');
-}
-
 function createEtymologyColumns(entry: ResolvedEntry, characters: Set<string>): Row {
   const { character, etymology } = entry;
   if (!etymology) return { formation: null, components: null, etymology: null, etymologyPinyin: null };
@@ -48,12 +35,6 @@ function createEtymologyColumns(entry: ResolvedEntry, characters: Set<string>): 
 
 function createCharacterRows(entries: ResolvedEntry[]): Row[] {
   const characters = new Set(entries.map((entry) => entry.character));
-  const orderBySortKey = new Map(
-    entries
-      .map(getPinyinSortKey)
-      .sort()
-      .map((sortKey, index) => [sortKey, index]),
-  );
   return entries.map((entry) => {
     const { character } = entry;
     const strokeSequence = getRequired(loadStrokeSequences(), character);
@@ -64,7 +45,6 @@ function createCharacterRows(entries: ResolvedEntry[]): Row[] {
       char: character,
       level: loadStandardLevels().get(character) ?? null,
       pinyin: getFirstReading(entry),
-      pinyinOrder: getRequired(orderBySortKey, getPinyinSortKey(entry)),
       strokeCount: strokeSequence.length,
       strokeSequence,
       radicalId: radical.radicalId,

@@ -5,11 +5,17 @@ import { getRequired } from '../../getRequired';
 import { restoreFullTone } from '../../pinyin/baseReadings';
 import { getTextPinyin } from '../../pinyin/textPinyin';
 import { isFormOfReading } from '../../pinyin/wordPronunciations';
+import { loadCharacterRanks } from '../../sources/frequency';
 import type { LexiconReading, LexiconSense } from '../../sources/lexicon';
+import { loadStandardLevels } from '../../sources/mojidata';
 import type { Tables } from '../../writers/writeDatabase';
 import type { ResolvedEntry } from '../entries';
+import { loadStrokeSequences } from '../strokes/strokeSequences';
 import type { Vocabulary, VocabularyWord } from '../vocabulary';
 import { assignIds } from './assignIds';
+
+/** Greater than every frequency rank. */
+const UNRANKED_OFFSET = 20_000;
 
 /** A character's occurrence in a word. */
 interface Occurrence {
@@ -57,6 +63,11 @@ function listFiledWords({ readings }: ResolvedEntry, occurrences: Occurrence[], 
   return filedWords;
 }
 
+/** Sorts by frequency rank, and the characters without one by stroke count. */
+function getSearchRank(character: string): number {
+  return loadCharacterRanks().get(character) ?? UNRANKED_OFFSET + getRequired(loadStrokeSequences(), character).length;
+}
+
 export function createReadingTables(entries: ResolvedEntry[], vocabulary: Vocabulary, clips: ClipCatalog): Tables {
   const allReadings = entries.flatMap((entry) => entry.readings);
   const readingIds = assignIds(allReadings);
@@ -77,6 +88,9 @@ export function createReadingTables(entries: ResolvedEntry[], vocabulary: Vocabu
           tone,
           audioFile: findSyllableClip(clips, reading.pinyin),
           hintWord: reading.senses.flatMap((sense) => sense.words)[0]?.text ?? null,
+          firstSense: reading.senses[0]?.text.text ?? null,
+          level: loadStandardLevels().get(character) ?? null,
+          searchRank: getSearchRank(character),
         };
       }),
     ),

@@ -4,9 +4,9 @@ import { selectCharacter } from './selectCharacter';
 import { selectMetadata, type SqlDatabase } from './SqlDatabase';
 import { createWordQueries } from './wordQueries';
 
-/** The columns of a CharacterSummary, for a query that joins Character and Reading. */
-const SUMMARY_COLUMNS = `Character.id, char, level, Reading.pinyin, Reading.hintWord,
-  (SELECT text FROM Definition WHERE readingId = Reading.id AND Definition."order" = 0) AS firstSense`;
+/** The columns of Reading that make a CharacterSummary. */
+const SUMMARY_COLUMNS = `Reading.charId AS id, char(Reading.charId) AS char, Reading.level, Reading.pinyin,
+  Reading.hintWord, Reading.firstSense`;
 
 export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
   return {
@@ -14,8 +14,8 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
 
     searchPinyin: (pinyinPlain, tone, limit) =>
       database.getAllAsync(
-        `SELECT ${SUMMARY_COLUMNS} FROM Reading JOIN Character ON Character.id = charId WHERE pinyinPlain = ?
-         ORDER BY tone IS NOT ?, frequencyRank NULLS LAST, strokeCount, Reading.id LIMIT ?`,
+        `SELECT ${SUMMARY_COLUMNS} FROM Reading WHERE pinyinPlain = ?
+         ORDER BY tone IS NOT ?, searchRank, Reading.id LIMIT ?`,
         [pinyinPlain, tone, limit],
       ),
 
@@ -56,11 +56,18 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
       };
     },
 
+    async getOutlines(charIds) {
+      const rows = await database.getAllAsync<{ strokes: string | null }>(
+        'SELECT strokes FROM json_each(?) AS requested LEFT JOIN StrokeData ON charId = value ORDER BY key',
+        [JSON.stringify(charIds)],
+      );
+      return rows.map(({ strokes }) => (strokes === null ? null : (JSON.parse(strokes) as string[])));
+    },
+
     getSummaries: (charIds, limit = charIds.length) =>
       database.getAllAsync(
         `SELECT ${SUMMARY_COLUMNS} FROM json_each(?) AS requested
-         JOIN Character ON Character.id = requested.value
-         JOIN Reading ON charId = Character.id AND Reading."order" = 0 ORDER BY requested.key LIMIT ?`,
+         CROSS JOIN Reading ON charId = requested.value AND Reading."order" = 0 ORDER BY requested.key LIMIT ?`,
         [JSON.stringify(charIds), limit],
       ),
 
@@ -88,7 +95,6 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
     listSimilarCharacters: (charId) =>
       database.getAllAsync(
         `SELECT ${SUMMARY_COLUMNS} FROM SimilarCharacter
-         JOIN Character ON Character.id = similarId
          JOIN Reading ON Reading.charId = similarId AND Reading."order" = 0
          WHERE SimilarCharacter.charId = ? ORDER BY SimilarCharacter."order"`,
         [charId],
@@ -98,9 +104,8 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
       database.getAllAsync(
         `SELECT ${SUMMARY_COLUMNS} FROM Reading AS own
          JOIN Reading ON Reading.pinyinPlain = own.pinyinPlain AND Reading.tone = own.tone
-         JOIN Character ON Character.id = Reading.charId
-         WHERE own.charId = ?1 AND Reading.charId <> ?1 AND level = 1 AND Reading.hintWord IS NOT NULL
-         ORDER BY own."order", Reading."order" > 0, frequencyRank NULLS LAST`,
+         WHERE own.charId = ?1 AND Reading.charId <> ?1 AND Reading.level = 1 AND Reading.hintWord IS NOT NULL
+         ORDER BY own."order", Reading."order" > 0, Reading.searchRank`,
         [charId],
       ),
 

@@ -1,5 +1,5 @@
 import { STROKE_GLYPHS } from '@tiantian/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BannerCard } from '../../../components/BannerCard';
@@ -22,7 +22,7 @@ const MODES = [
   },
 ] as const;
 
-export function LookupModes(): ReactElement {
+export const LookupModes = memo(function LookupModes(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { home, handwriting } = useStrings();
@@ -62,7 +62,7 @@ export function LookupModes(): ReactElement {
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   container: { gap: 12, paddingHorizontal: SCREEN_PADDING },

@@ -1,5 +1,5 @@
 import type { CharacterSummary, RecentItem } from '@tiantian/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CharacterLink } from '../../../components/CharacterLink';
@@ -17,7 +17,7 @@ function loadSummaries({ repo }: Content, items: RecentItem[]): Promise<Characte
   return repo.getSummaries(items.map((item) => item.charId));
 }
 
-export function RecentCharacters(): ReactNode {
+export const RecentCharacters = memo(function RecentCharacters(): ReactNode {
   const { home } = useStrings();
   const { contentScale } = useTheme();
   const recentItems = useUserState((state) => state.recentItems);
@@ -41,7 +41,7 @@ export function RecentCharacters(): ReactNode {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_PADDING },
