@@ -6,14 +6,20 @@ import { useStrings } from '../locales/LocaleContext';
 import { useTheme } from '../theme/ThemeContext';
 import { LinkRow, type LinkRowProps } from './GroupedList';
 import { ThemedText } from './ThemedText';
-import { TianzigeCharacter } from './TianzigeCharacter';
+import { TianzigeCharacter, TianzigeGlyph } from './TianzigeCharacter';
 import { useOpenEntry } from './useRootNavigation';
 
 const GRID_SIZE = 56;
 
-export function CharacterRow({ summary, ...rowProps }: LinkRowProps & { summary: CharacterSummary }): ReactElement {
+interface CharacterRowProps extends LinkRowProps {
+  summary: CharacterSummary;
+  /** The character's stroke outlines, if they are loaded already. */
+  outlines?: string[] | null;
+}
+
+export function CharacterRow({ summary, outlines, ...rowProps }: CharacterRowProps): ReactElement {
   const { char, pinyin, hintWord, firstSense } = summary;
-  const { contentScale } = useTheme();
+  const size = GRID_SIZE * useTheme().contentScale;
   const strings = useStrings();
   const openEntry = useOpenEntry();
   return (
@@ -24,7 +30,11 @@ export function CharacterRow({ summary, ...rowProps }: LinkRowProps & { summary:
       onPress={() => openEntry(char)}
     >
       <View style={styles.grid}>
-        <TianzigeCharacter char={char} size={GRID_SIZE * contentScale} />
+        {outlines === undefined ? (
+          <TianzigeCharacter char={char} size={size} />
+        ) : (
+          <TianzigeGlyph char={char} size={size} outlines={outlines} />
+        )}
       </View>
       <View style={styles.texts}>
         <View style={styles.firstLine}>

@@ -1,4 +1,4 @@
-import { addRecentItem, type Character, type StrokeData } from '@tiantian/core';
+import { addRecentItem } from '@tiantian/core';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactElement, useEffect } from 'react';
 
@@ -12,7 +12,6 @@ import { StatusView } from '../../components/StatusView';
 import { ThemedText } from '../../components/ThemedText';
 import { type RootScreenProps, useOpenEntry } from '../../components/useRootNavigation';
 import { useStrings } from '../../locales/LocaleContext';
-import type { Content } from '../../services/createContentStore';
 import { useServices } from '../../services/ServicesContext';
 import { useContentQuery } from '../../services/useContentQuery';
 import { useSendFeedback } from '../../services/useSendFeedback';
@@ -21,15 +20,12 @@ import { AnswerCard } from './AnswerCard';
 import { CharacterOverview } from './CharacterOverview';
 import { DefinitionSection } from './DefinitionSection';
 import { EtymologySection } from './EtymologySection';
+import { type Entry, loadEntry } from './loadEntry';
 import { RelatedSections } from './RelatedSections';
 import { StrokeOrderSection } from './StrokeOrderSection';
 
-interface Entry {
-  character: Character;
-  strokeData: StrokeData | null;
-}
-
-function EntryBody({ character, strokeData }: Entry): ReactElement {
+function EntryBody(props: Entry): ReactElement {
+  const { character, strokeData } = props;
   const { entry } = useStrings();
   const { userStore } = useServices();
   const openEntry = useOpenEntry();
@@ -57,7 +53,7 @@ function EntryBody({ character, strokeData }: Entry): ReactElement {
       <StrokeOrderSection strokeSequence={character.strokeSequence} strokeData={strokeData} />
       <DefinitionSection character={character} />
       <Deferred>
-        <RelatedSections character={character} />
+        <RelatedSections {...props} />
         {character.etymology && <EtymologySection char={character.char} etymology={character.etymology} />}
         <TextButton
           label={entry.reportError}
@@ -68,11 +64,6 @@ function EntryBody({ character, strokeData }: Entry): ReactElement {
       </Deferred>
     </ScrollBody>
   );
-}
-
-async function loadEntry({ repo }: Content, charId: number): Promise<Entry | null> {
-  const [character, strokeData] = await Promise.all([repo.getCharacter(charId), repo.getStrokes(charId)]);
-  return character && { character, strokeData };
 }
 
 export function CharacterDetailScreen({ route }: RootScreenProps<'CharacterDetail'>): ReactElement {

@@ -2,25 +2,17 @@ import { type Character, type CharacterSummary, type Compound, groupBy } from '@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import List from 'lucide-react-native/icons/list';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { TextButton } from '../../components/buttons';
-import { QueryResult } from '../../components/ContentBoundary';
 import { CharacterTile, useGlyphTileColumns } from '../../components/GlyphTile';
 import { Section, WrappingRow } from '../../components/Section';
 import { useRootNavigation } from '../../components/useRootNavigation';
 import { WordChip } from '../../components/WordChip';
 import { useStrings } from '../../locales/LocaleContext';
-import type { Content } from '../../services/createContentStore';
-import { useContentQuery } from '../../services/useContentQuery';
+import type { Entry } from './loadEntry';
 
 const PREVIEW_COUNTS = { words: 4, idioms: 2 };
-
-interface RelatedEntries {
-  compounds: Compound[];
-  similarCharacters: CharacterSummary[];
-  homophones: CharacterSummary[];
-}
 
 /** Picks about `count` words spread over the readings, preferring those that the definitions have not shown. */
 function selectPreview(character: Character, compounds: Compound[], count: number): Compound[] {
@@ -87,28 +79,15 @@ function CharacterSection({ title, characters }: { title: string; characters: Ch
   );
 }
 
-async function loadRelatedEntries({ repo }: Content, charId: number): Promise<RelatedEntries> {
-  const [compounds, similarCharacters, homophones] = await Promise.all([
-    repo.listCompounds(charId),
-    repo.listSimilarCharacters(charId),
-    repo.listHomophones(charId),
-  ]);
-  return { compounds, similarCharacters, homophones };
-}
-
 /** The words, idioms, look-alikes and homophones of a character. */
-export function RelatedSections({ character }: { character: Character }): ReactNode {
+export function RelatedSections({ character, compounds, similarCharacters, homophones }: Entry): ReactElement {
   const { entry } = useStrings();
   return (
-    <QueryResult query={useContentQuery(loadRelatedEntries, character.id)}>
-      {({ compounds, similarCharacters, homophones }) => (
-        <>
-          <CompoundSection character={character} kind="words" compounds={compounds.filter(({ isIdiom }) => !isIdiom)} />
-          <CompoundSection character={character} kind="idioms" compounds={compounds.filter(({ isIdiom }) => isIdiom)} />
-          <CharacterSection title={entry.similarCharacters} characters={similarCharacters} />
-          <CharacterSection title={entry.homophones} characters={homophones} />
-        </>
-      )}
-    </QueryResult>
+    <>
+      <CompoundSection character={character} kind="words" compounds={compounds.filter(({ isIdiom }) => !isIdiom)} />
+      <CompoundSection character={character} kind="idioms" compounds={compounds.filter(({ isIdiom }) => isIdiom)} />
+      <CharacterSection title={entry.similarCharacters} characters={similarCharacters} />
+      <CharacterSection title={entry.homophones} characters={homophones} />
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ContentRepo } from '../ContentRepo';
-import type { StrokeData } from '../entities';
+import type { StrokeCountMatch, StrokeData } from '../entities';
 import { selectCharacter } from './selectCharacter';
 import { selectMetadata, type SqlDatabase } from './SqlDatabase';
 import { createWordQueries } from './wordQueries';
@@ -34,11 +34,13 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
         [radicalId, form],
       ),
 
-    byStrokeCount: (strokeCount) =>
-      database.getAllAsync(
-        'SELECT id, char, level, pinyin, strokeSequence FROM Character WHERE strokeCount = ? ORDER BY pinyinOrder',
+    async byStrokeCount(strokeCount) {
+      const [row] = await database.getAllAsync<{ matches: string }>(
+        'SELECT matches FROM StrokeCountList WHERE strokeCount = ?',
         [strokeCount],
-      ),
+      );
+      return row ? (JSON.parse(row.matches) as StrokeCountMatch[]) : [];
+    },
 
     getCharacter: (charId) => selectCharacter(database, charId),
 

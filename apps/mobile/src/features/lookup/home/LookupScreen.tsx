@@ -37,11 +37,10 @@ function LookupContent(): ReactElement {
   const [field, setField] = useState({ key: 0, initialText: '' });
   const isSearching = input !== '';
 
-  function completeInput(syllable: string): void {
-    setField({ key: field.key + 1, initialText: syllable });
+  const completeInput = useCallback((syllable: string) => {
+    setField(({ key }) => ({ key: key + 1, initialText: syllable }));
     setInput(syllable);
-  }
-
+  }, []);
   const clearInput = useCallback(() => {
     inputRef.current?.clear();
     setInput('');

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { MAX_QUERY_LENGTH, type SearchResults } from '@tiantian/core';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { MAX_QUERY_LENGTH } from '@tiantian/core';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { QueryResult } from '../../../components/ContentBoundary';
 import { CharacterRow, WordRow } from '../../../components/entryRows';
@@ -11,10 +10,9 @@ import { WrappingRow } from '../../../components/Section';
 import { StatusView } from '../../../components/StatusView';
 import { ThemedText } from '../../../components/ThemedText';
 import { useStrings } from '../../../locales/LocaleContext';
-import type { Content } from '../../../services/createContentStore';
 import { useContentQuery } from '../../../services/useContentQuery';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../../theme/metrics';
-import { listResultItems, type ResultItem } from './listResultItems';
+import { FIRST_ROW_COUNT, loadResultPage, type ResultItem, type ResultPage } from './loadResultPage';
 
 interface CompletionProps {
   onComplete: (syllable: string) => void;
@@ -24,7 +22,11 @@ function renderResultItem({ item }: { item: ResultItem }): ReactElement {
   if (item.type === 'title') return <SectionTitle section={item.section} />;
   return (
     <>
-      {item.type === 'character' ? <CharacterRow summary={item.summary} /> : <WordRow summary={item.summary} />}
+      {item.type === 'character' ? (
+        <CharacterRow summary={item.summary} outlines={item.outlines} />
+      ) : (
+        <WordRow summary={item.summary} />
+      )}
       <RowSeparator />
     </>
   );
@@ -50,12 +52,10 @@ function Completions({ syllables, onComplete }: CompletionProps & { syllables: s
   );
 }
 
-function Results({ results, onComplete }: CompletionProps & { results: SearchResults }): ReactNode {
+/** Memoised, so that a keystroke does not render the previous results again. */
+const Results = memo(function Results({ page, onComplete }: CompletionProps & { page: ResultPage }): ReactNode {
   const { search } = useStrings();
-  const listRef = useRef<FlashListRef<ResultItem>>(null);
-  const items = useMemo(() => listResultItems(results), [results]);
-  const { queryKind, completions, isTruncated } = results;
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [items]);
+  const { input, items, queryKind, completions, isTruncated } = page;
 
   if (queryKind === 'empty') return null;
   if (queryKind === 'tooLong')
@@ -66,12 +66,14 @@ function Results({ results, onComplete }: CompletionProps & { results: SearchRes
     return <StatusView pose="notFound" title={search.noMatch} hint={search.noMatchHint} isTopAligned />;
   }
   return (
-    <FlashList
-      ref={listRef}
+    <FlatList
+      // A new key returns to the top and renders only the first rows.
+      key={input}
       data={items}
       renderItem={renderResultItem}
-      getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={FIRST_ROW_COUNT}
+      maxToRenderPerBatch={FIRST_ROW_COUNT}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
@@ -95,15 +97,11 @@ function Results({ results, onComplete }: CompletionProps & { results: SearchRes
       }
     />
   );
-}
-
-function searchContent({ search }: Content, input: string): Promise<SearchResults> {
-  return search(input);
-}
+});
 
 export function SearchResultList({ input, onComplete }: CompletionProps & { input: string }): ReactElement {
-  const query = useContentQuery(searchContent, input);
-  return <QueryResult query={query}>{(results) => <Results results={results} onComplete={onComplete} />}</QueryResult>;
+  const query = useContentQuery(loadResultPage, input);
+  return <QueryResult query={query}>{(page) => <Results page={page} onComplete={onComplete} />}</QueryResult>;
 }
 
 const styles = StyleSheet.create({

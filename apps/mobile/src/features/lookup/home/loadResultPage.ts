@@ -1,0 +1,41 @@
+import { type CharacterSummary, parseSyllable, type SearchResults, type WordSummary } from '@tiantian/core';
+
+import type { Content } from '../../../services/createContentStore';
+
+/** The rows that fit above the keyboard. They render first, with their glyphs; the others follow. */
+export const FIRST_ROW_COUNT = 6;
+
+export type ResultItem =
+  | { type: 'title'; section: 'characters' | 'otherTones' | 'words' }
+  | { type: 'character'; summary: CharacterSummary; outlines: string[] | null | undefined }
+  | { type: 'word'; summary: WordSummary };
+
+/** Flattens `results` into titled sections, omitting the empty ones. */
+function listResultItems({ characters, words, tone }: SearchResults, firstOutlines: (string[] | null)[]): ResultItem[] {
+  const characterItems = characters.map((summary, index) => ({
+    type: 'character' as const,
+    summary,
+    outlines: firstOutlines[index],
+  }));
+  const hasRequestedTone = ({ summary }: { summary: CharacterSummary }): boolean =>
+    tone === null || parseSyllable(summary.pinyin).tone === tone;
+  const sections = [
+    { section: 'characters', items: characterItems.filter(hasRequestedTone) },
+    { section: 'otherTones', items: characterItems.filter((item) => !hasRequestedTone(item)) },
+    { section: 'words', items: words.map((summary) => ({ type: 'word' as const, summary })) },
+  ] as const;
+  return sections.flatMap(({ section, items }): ResultItem[] =>
+    items.length > 0 ? [{ type: 'title', section }, ...items] : [],
+  );
+}
+
+export interface ResultPage extends SearchResults {
+  input: string;
+  items: ResultItem[];
+}
+
+export async function loadResultPage({ search, repo }: Content, input: string): Promise<ResultPage> {
+  const results = await search(input);
+  const firstOutlines = await repo.getOutlines(results.characters.slice(0, FIRST_ROW_COUNT).map(({ id }) => id));
+  return { ...results, input, items: listResultItems(results, firstOutlines) };
+}
