@@ -7,6 +7,7 @@ const READING_ROWS = FAKE_CHARACTERS.flatMap(({ readings, radicals, ...character
   readings.map(({ pinyin, pinyinPlain, audioFile, definitions }, order) => ({
     ...character,
     ...radicals[0],
+    firstStrokes: character.strokeSequence.slice(0, 2),
     order,
     pinyin,
     pinyinPlain,

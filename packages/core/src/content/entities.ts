@@ -26,7 +26,8 @@ export interface RadicalMatch extends CharacterLabel {
 }
 
 export interface StrokeCountMatch extends CharacterLabel {
-  strokeSequence: string;
+  /** The classes of the first two strokes: "53". */
+  firstStrokes: string;
 }
 
 /** Chinese text with one syllable for each Han character, as `alignPinyin` expects. */

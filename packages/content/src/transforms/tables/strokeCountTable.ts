@@ -1,4 +1,4 @@
-import { getCharId, groupBy, parseSyllable, type StrokeCountMatch } from '@tiantian/core';
+import { getCharId, groupBy, parseSyllable, type StrokeCountTuple } from '@tiantian/core';
 
 import { getRequired } from '../../getRequired';
 import { loadStandardLevels } from '../../sources/mojidata';
@@ -6,26 +6,25 @@ import type { Tables } from '../../writers/writeDatabase';
 import { getFirstReading, type ResolvedEntry } from '../entries';
 import { loadStrokeSequences } from '../strokes/strokeSequences';
 
-/** Dictionary order: letters, tone, then stroke sequence. */
-function getSortKey({ char, pinyin, strokeSequence }: StrokeCountMatch): string {
+function createListItem(entry: ResolvedEntry): { strokeCount: number; sortKey: string; tuple: StrokeCountTuple } {
+  const { character } = entry;
+  const pinyin = getFirstReading(entry);
   const { plain, tone } = parseSyllable(pinyin);
-  return [plain, tone, strokeSequence, char].join(' ');
+  const strokeSequence = getRequired(loadStrokeSequences(), character);
+  return {
+    strokeCount: strokeSequence.length,
+    // Dictionary order: letters, tone, then stroke sequence.
+    sortKey: [plain, tone, strokeSequence, character].join(' '),
+    tuple: [getCharId(character), loadStandardLevels().get(character) ?? null, pinyin, strokeSequence.slice(0, 2)],
+  };
 }
 
 export function createStrokeCountTable(entries: ResolvedEntry[]): Tables {
-  const sortedMatches = entries
-    .map((entry): StrokeCountMatch => ({
-      id: getCharId(entry.character),
-      char: entry.character,
-      level: loadStandardLevels().get(entry.character) ?? null,
-      pinyin: getFirstReading(entry),
-      strokeSequence: getRequired(loadStrokeSequences(), entry.character),
-    }))
-    .map((match) => ({ match, sortKey: getSortKey(match) }))
-    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
-    .map(({ match }) => match);
-  const groups = groupBy(sortedMatches, ({ strokeSequence }) => strokeSequence.length);
+  const sortedItems = entries.map(createListItem).sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1));
   return {
-    StrokeCountList: [...groups].map(([strokeCount, matches]) => ({ strokeCount, matches: JSON.stringify(matches) })),
+    StrokeCountList: [...groupBy(sortedItems, (item) => item.strokeCount)].map(([strokeCount, items]) => ({
+      strokeCount,
+      matches: JSON.stringify(items.map((item) => item.tuple)),
+    })),
   };
 }

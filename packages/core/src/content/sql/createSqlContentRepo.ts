@@ -1,8 +1,11 @@
 import type { ContentRepo } from '../ContentRepo';
-import type { StrokeCountMatch, StrokeData } from '../entities';
+import type { Level, StrokeData } from '../entities';
 import { selectCharacter } from './selectCharacter';
 import { selectMetadata, type SqlDatabase } from './SqlDatabase';
 import { createWordQueries } from './wordQueries';
+
+/** An element of `StrokeCountList.matches`. */
+export type StrokeCountTuple = [id: number, level: Level, pinyin: string, firstStrokes: string];
 
 /** The columns of Reading that make a CharacterSummary. */
 const SUMMARY_COLUMNS = `Reading.charId AS id, char(Reading.charId) AS char, Reading.level, Reading.pinyin,
@@ -39,7 +42,14 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
         'SELECT matches FROM StrokeCountList WHERE strokeCount = ?',
         [strokeCount],
       );
-      return row ? (JSON.parse(row.matches) as StrokeCountMatch[]) : [];
+      const tuples = row ? (JSON.parse(row.matches) as StrokeCountTuple[]) : [];
+      return tuples.map(([id, level, pinyin, firstStrokes]) => ({
+        id,
+        char: String.fromCodePoint(id),
+        level,
+        pinyin,
+        firstStrokes,
+      }));
     },
 
     getCharacter: (charId) => selectCharacter(database, charId),

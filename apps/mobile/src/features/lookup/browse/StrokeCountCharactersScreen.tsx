@@ -27,8 +27,8 @@ type StrokeFilter = [first: StrokeClass | null, second: StrokeClass | null];
 
 const NO_FILTER: StrokeFilter = [null, null];
 
-function matchesFilter({ strokeSequence }: StrokeCountMatch, filter: StrokeFilter): boolean {
-  return filter.every((strokeClass, index) => strokeClass === null || strokeSequence[index] === String(strokeClass));
+function matchesFilter({ firstStrokes }: StrokeCountMatch, filter: StrokeFilter): boolean {
+  return filter.every((strokeClass, index) => strokeClass === null || firstStrokes[index] === String(strokeClass));
 }
 
 function FilteredCharacters({ strokeCount, characters }: StrokeCountPage): ReactElement {

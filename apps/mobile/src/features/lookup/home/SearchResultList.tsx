@@ -1,5 +1,5 @@
 import { MAX_QUERY_LENGTH } from '@tiantian/core';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { QueryResult } from '../../../components/ContentBoundary';
@@ -55,7 +55,8 @@ function Completions({ syllables, onComplete }: CompletionProps & { syllables: s
 /** Memoised, so that a keystroke does not render the previous results again. */
 const Results = memo(function Results({ page, onComplete }: CompletionProps & { page: ResultPage }): ReactNode {
   const { search } = useStrings();
-  const { input, items, queryKind, completions, isTruncated } = page;
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const { items, queryKind, completions, isTruncated } = page;
 
   if (queryKind === 'empty') return null;
   if (queryKind === 'tooLong')
@@ -67,13 +68,13 @@ const Results = memo(function Results({ page, onComplete }: CompletionProps & { 
   }
   return (
     <FlatList
-      // A new key returns to the top and renders only the first rows.
-      key={input}
       data={items}
       renderItem={renderResultItem}
       initialNumToRender={FIRST_ROW_COUNT}
       maxToRenderPerBatch={FIRST_ROW_COUNT}
-      windowSize={5}
+      // Rows outside the viewport wait for the first scroll, since rendering them would delay the next keystroke.
+      windowSize={hasScrolled ? 9 : 1}
+      onScroll={() => setHasScrolled(true)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
@@ -101,7 +102,11 @@ const Results = memo(function Results({ page, onComplete }: CompletionProps & { 
 
 export function SearchResultList({ input, onComplete }: CompletionProps & { input: string }): ReactElement {
   const query = useContentQuery(loadResultPage, input);
-  return <QueryResult query={query}>{(page) => <Results page={page} onComplete={onComplete} />}</QueryResult>;
+  return (
+    <QueryResult query={query}>
+      {(page) => <Results key={page.input} page={page} onComplete={onComplete} />}
+    </QueryResult>
+  );
 }
 
 const styles = StyleSheet.create({
