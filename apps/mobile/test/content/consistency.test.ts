@@ -39,6 +39,13 @@ it.each([
   expect(misalignedRows).toEqual([]);
 });
 
+it('has a clip for at least 99.8% of the standard readings', async () => {
+  const [{ coverage }] = await selectRows(
+    'SELECT avg(audioFile IS NOT NULL) AS coverage FROM Reading WHERE level IS NOT NULL',
+  );
+  expect(coverage).toBeGreaterThanOrEqual(0.998);
+});
+
 it('links a traditional form to its standard character', async () => {
   expect((await realContentRepo.getCharacter(getCharId('國'))).standardForms).toMatchObject([
     { char: '国', kind: 'traditional' },

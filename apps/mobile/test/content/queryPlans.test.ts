@@ -12,6 +12,7 @@ const ARGUMENTS_BY_METHOD = {
   getCharacter: [CHAR_ID],
   getStrokes: [CHAR_ID],
   getOutlines: [[CHAR_ID]],
+  getDictationItems: [[CHAR_ID]],
   getSummaries: [[CHAR_ID]],
   getMaxStrokeCount: [],
   listRadicals: [],

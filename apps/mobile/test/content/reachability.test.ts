@@ -30,7 +30,9 @@ it('reaches every character by stroke count', async () => {
 
 it('bundles exactly the clips that the database names', async () => {
   const rows = await realDatabase.getAllAsync(
-    'SELECT audioFile FROM Reading WHERE audioFile IS NOT NULL UNION SELECT value FROM Word, json_each(audioFiles)',
+    `SELECT audioFile FROM Reading WHERE audioFile IS NOT NULL
+     UNION SELECT value FROM Word, json_each(audioFiles)
+     UNION SELECT atom FROM DictationPhrases, json_tree(phrases) WHERE atom IS NOT NULL`,
     [],
   );
   expect(Object.keys(CLIP_ASSETS)).toEqual(rows.map(({ audioFile }) => audioFile).sort());

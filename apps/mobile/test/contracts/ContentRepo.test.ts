@@ -84,6 +84,11 @@ describe.each([
     ]);
   });
 
+  it('starts the dictation of a character with its own syllable', async () => {
+    const [{ phrases }] = await repo.getDictationItems([getCharId('山')]);
+    expect(phrases[0]).toEqual([expect.stringMatching(/^shan1/)]);
+  });
+
   it('has a character with the highest stroke count', async () => {
     expect(await repo.byStrokeCount(await repo.getMaxStrokeCount())).not.toEqual([]);
   });

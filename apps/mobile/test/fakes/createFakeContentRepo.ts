@@ -58,6 +58,10 @@ export function createFakeContentRepo() {
     getOutlines: async (charIds) => charIds.map((charId) => findStrokeData(charId)?.strokes ?? null),
     getSummaries: async (charIds, limit) =>
       charIds.flatMap((charId) => CHARACTER_ROWS.filter(({ id }) => id === charId)).slice(0, limit),
+    getDictationItems: async (charIds) =>
+      charIds
+        .flatMap((charId) => CHARACTER_ROWS.filter(({ id }) => id === charId))
+        .map(({ char, pinyin, audioFile }) => ({ headword: char, pinyin, phrases: [[audioFile]] })),
     getMaxStrokeCount: async () => Math.max(...CHARACTER_ROWS.map((row) => row.strokeCount)),
     listRadicals: async () =>
       [...groupBy(CHARACTER_ROWS, (row) => row.form).values()]

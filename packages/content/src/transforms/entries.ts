@@ -20,6 +20,11 @@ export function getFirstReading({ character, readings: [reading] }: ResolvedEntr
   return reading.pinyin;
 }
 
+/** The first example word identifies a reading in result rows and in dictation. */
+export function getHintWord({ senses }: LexiconReading): MarkedText | undefined {
+  return senses.flatMap((sense) => sense.words)[0];
+}
+
 function resolveEtymology(etymology: LexiconEtymology | null): ResolvedEtymology | null {
   if (!etymology) return null;
   const { formation, components, text } = etymology;

@@ -43,6 +43,8 @@ CREATE TABLE Reading (
 CREATE UNIQUE INDEX ReadingByCharacter ON Reading (charId, "order");
 CREATE INDEX ReadingByPinyin ON Reading (pinyinPlain, tone);
 
+CREATE TABLE DictationPhrases (charId INTEGER PRIMARY KEY REFERENCES Character, phrases TEXT NOT NULL);
+
 CREATE TABLE Syllable (
   pinyinPlain TEXT NOT NULL,
   tone INTEGER NOT NULL,

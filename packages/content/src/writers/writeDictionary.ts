@@ -6,6 +6,7 @@ import { assertNoProblems } from '../ContentError';
 import { readLexicon } from '../sources/lexicon';
 import { resolveEntries } from '../transforms/entries';
 import { createCharacterTables } from '../transforms/tables/characterTables';
+import { createDictationTable } from '../transforms/tables/dictationTable';
 import { createRadicalTables } from '../transforms/tables/radicalTables';
 import { createReadingTables } from '../transforms/tables/readingTables';
 import { createStrokeCountTable } from '../transforms/tables/strokeCountTable';
@@ -16,10 +17,11 @@ import { findLexiconProblems } from '../validation/lexicon';
 import { writeAssetModule } from './writeAssetModule';
 import { type Tables, writeDatabase } from './writeDatabase';
 
-function listReferencedClips({ Syllable = [], Word = [] }: Tables): string[] {
+function listReferencedClips({ Syllable = [], Word = [], DictationPhrases = [] }: Tables): string[] {
   const clipFiles = new Set([
     ...Syllable.map((row) => row.audioFile).filter((audioFile) => typeof audioFile === 'string'),
     ...Word.flatMap((row) => JSON.parse(String(row.audioFiles)) as string[]),
+    ...DictationPhrases.flatMap((row) => (JSON.parse(String(row.phrases)) as string[][]).flat()),
   ]);
   return [...clipFiles].sort();
 }
@@ -35,6 +37,7 @@ export function writeDictionary(outputDirectory: string): void {
   const tables = {
     Metadata: [{ key: 'handwritingIndex', value: readFileSync(path.join(outputDirectory, 'handwriting.bin')) }],
     ...createCharacterTables(entries),
+    ...createDictationTable(entries, vocabulary, clips),
     ...createRadicalTables(),
     ...createReadingTables(entries, vocabulary, clips),
     ...createStrokeCountTable(entries),

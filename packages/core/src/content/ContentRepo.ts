@@ -4,6 +4,7 @@ import type {
   CharacterLabel,
   CharacterSummary,
   Compound,
+  DictationItem,
   RadicalForm,
   RadicalKey,
   RadicalMatch,
@@ -30,6 +31,8 @@ export interface ContentRepo {
   getOutlines(charIds: readonly number[]): Promise<(string[] | null)[]>;
   /** The first reading of each known character, in the order of `charIds`. */
   getSummaries(charIds: readonly number[], limit?: number): Promise<CharacterSummary[]>;
+  /** An item for each known character, in the order of `charIds`. */
+  getDictationItems(charIds: readonly number[]): Promise<DictationItem[]>;
   getMaxStrokeCount(): Promise<number>;
   /** Sorted by stroke count, then with the radicals that index the most standard characters first. */
   listRadicals(): Promise<RadicalForm[]>;

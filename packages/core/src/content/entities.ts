@@ -135,3 +135,10 @@ export interface Word {
   synonyms: PinyinText[];
   antonyms: PinyinText[];
 }
+
+export interface DictationItem {
+  headword: string;
+  pinyin: string;
+  /** Groups of clips, spoken with a short pause between groups. Empty if the item has no audio. */
+  phrases: string[][];
+}

@@ -1,6 +1,6 @@
+import type { DictationItem } from '../content/entities';
 import { listHanCharacters } from '../text/han';
 import type { AnimSpeed } from '../userData/schemas';
-import type { DictationItem } from './dictationItems';
 
 /** A first-grader writes about six characters a minute, and a sixth-grader about twenty. */
 const WRITING_MS_PER_CHARACTER: Record<AnimSpeed, number> = { slow: 10_000, normal: 6000, fast: 3000 };

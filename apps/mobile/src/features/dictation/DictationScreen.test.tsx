@@ -23,10 +23,10 @@ async function finishWithMissedWord() {
   return device;
 }
 
-it('speaks a character twice with its hint word', async () => {
+it('speaks a character twice with its hint word, in one voice', async () => {
   const device = await startDictation(['晴'], REAL_CONTENT);
   await advanceTime(7000);
-  const phrases = ['qing2.mp3', 'qing2.mp3 tian1.mp3 de5.mp3 qing2.mp3'];
+  const phrases = ['qing2_male.mp3', 'qing2_male.mp3 tian1_male.mp3 de5.mp3 qing2_male.mp3'];
   expect(listPlayedClips(device)).toEqual([...phrases, ...phrases]);
 });
 

@@ -42,8 +42,8 @@ function Exercise({ items, pace, paceControl }: ExerciseProps): ReactElement {
   );
 }
 
-function loadItems({ repo, syllables }: Content, headwords: string[]): Promise<DictationItem[]> {
-  return loadDictationItems(repo, syllables, headwords);
+function loadItems({ repo }: Content, headwords: string[]): Promise<DictationItem[]> {
+  return loadDictationItems(repo, headwords);
 }
 
 export function DictationScreen({ route }: RootScreenProps<'Dictation'>): ReactElement {

@@ -9,7 +9,7 @@ import { loadCharacterRanks } from '../../sources/frequency';
 import type { LexiconReading, LexiconSense } from '../../sources/lexicon';
 import { loadStandardLevels } from '../../sources/mojidata';
 import type { Tables } from '../../writers/writeDatabase';
-import type { ResolvedEntry } from '../entries';
+import { getHintWord, type ResolvedEntry } from '../entries';
 import { loadStrokeSequences } from '../strokes/strokeSequences';
 import type { Vocabulary, VocabularyWord } from '../vocabulary';
 import { assignIds } from './assignIds';
@@ -87,7 +87,7 @@ export function createReadingTables(entries: ResolvedEntry[], vocabulary: Vocabu
           pinyinPlain: plain,
           tone,
           audioFile: findSyllableClip(clips, reading.pinyin),
-          hintWord: reading.senses.flatMap((sense) => sense.words)[0]?.text ?? null,
+          hintWord: getHintWord(reading)?.text ?? null,
           firstSense: reading.senses[0]?.text.text ?? null,
           level: loadStandardLevels().get(character) ?? null,
           searchRank: getSearchRank(character),

@@ -24,7 +24,7 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
 
     bySyllable: (pinyinPlain) =>
       database.getAllAsync(
-        `SELECT Character.id, char, level, Reading.pinyin FROM Reading JOIN Character ON Character.id = charId
+        `SELECT Character.id, char, Character.level, Reading.pinyin FROM Reading JOIN Character ON Character.id = charId
          WHERE pinyinPlain = ? ORDER BY tone, strokeCount, strokeSequence, charId`,
         [pinyinPlain],
       ),
@@ -82,6 +82,15 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
          CROSS JOIN Reading ON charId = requested.value AND Reading."order" = 0 ORDER BY requested.key LIMIT ?`,
         [JSON.stringify(charIds), limit],
       ),
+
+    async getDictationItems(charIds) {
+      const rows = await database.getAllAsync<{ headword: string; pinyin: string; phrases: string }>(
+        `SELECT char AS headword, pinyin, phrases FROM json_each(?) AS requested
+         JOIN Character ON Character.id = value JOIN DictationPhrases ON charId = value ORDER BY key`,
+        [JSON.stringify(charIds)],
+      );
+      return rows.map((row) => ({ ...row, phrases: JSON.parse(row.phrases) as string[][] }));
+    },
 
     async getMaxStrokeCount() {
       const [row] = await database.getAllAsync<{ count: number }>(

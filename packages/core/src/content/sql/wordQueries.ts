@@ -60,7 +60,7 @@ export function createWordQueries(database: SqlDatabase): WordQueries {
 
     listWordCharacters: (word) =>
       database.getAllAsync(
-        `SELECT Character.id, char, level, Reading.pinyin, NULL AS hintWord, Definition.text AS firstSense
+        `SELECT Character.id, char, Character.level, Reading.pinyin, NULL AS hintWord, Definition.text AS firstSense
          FROM json_each(?1) AS requested
          CROSS JOIN CharacterWord ON CharacterWord.charId = requested.value
          JOIN Character ON Character.id = requested.value
