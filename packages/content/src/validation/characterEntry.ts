@@ -1,10 +1,10 @@
 import { listHanCharacters } from '@tiantian/core';
 
+import { isFormOfReading, listSourcePronunciations } from '../pinyin/wordPronunciations';
 import type { CharacterEntry, LexiconSense } from '../sources/lexicon';
 import type { MarkedText } from '../sources/markedText';
 import { loadStandardLevels } from '../sources/mojidata';
 import { getAttestedReadings, loadStandardReadings } from '../transforms/readings';
-import { isFormOfReading, listSourcePronunciations } from '../pinyin/wordPronunciations';
 import { findSentenceProblems, findWordProblems, isCircularDefinition } from './lexiconText';
 
 function findExampleWordProblems(character: string, reading: string, word: MarkedText): string[] {

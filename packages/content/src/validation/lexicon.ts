@@ -1,10 +1,10 @@
 import { groupBy, listHanCharacters } from '@tiantian/core';
 
+import { listSourcePronunciations } from '../pinyin/wordPronunciations';
 import { loadWordCounts } from '../sources/frequency';
 import type { CharacterEntry, Lexicon, WordEntry } from '../sources/lexicon';
 import { loadStandardLevels } from '../sources/mojidata';
 import { listCharacters } from '../transforms/characterSet';
-import { listSourcePronunciations } from '../pinyin/wordPronunciations';
 import { findCharacterEntryProblems } from './characterEntry';
 import { findFontCoverageProblems } from './fontCoverage';
 import { findWordEntryProblems } from './wordEntry';

@@ -2,10 +2,10 @@ import { countCodePoints, listHanCharacters, MAX_WORD_LENGTH } from '@tiantian/c
 import { z } from 'zod';
 
 import { memoize } from '../memoize';
+import { isFormOfReading } from '../pinyin/wordPronunciations';
 import { readDataFile } from '../sources/dataFile';
 import type { MarkedText } from '../sources/markedText';
 import { getAttestedReadings } from '../transforms/readings';
-import { isFormOfReading } from '../pinyin/wordPronunciations';
 
 const FOREIGN_CHARACTER_PATTERN = /[^\p{Script=Han}\u31c0-\u31ef，。、；：！？“”‘’（）《》…—·]/u;
 const SENTENCE_END_PATTERN = /[。！？]”?$/;

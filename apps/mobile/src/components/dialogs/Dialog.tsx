@@ -1,5 +1,5 @@
-import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import X from 'lucide-react-native/icons/x';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

@@ -13,13 +13,13 @@ import { type ReactElement, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/buttons';
+import { toStrokePoint } from '../../components/gridCoordinates';
 import { InkCanvas } from '../../components/InkCanvas';
 import { CompletionCard } from '../../components/mascot/CompletionCard';
 import { MascotPrompt } from '../../components/mascot/MascotPrompt';
 import { FixedBody, ScrollBody } from '../../components/Screen';
 import { WrappingRow } from '../../components/Section';
 import { MIN_STROKE_STEP_SIZE, StrokeStep } from '../../components/StrokeStep';
-import { toStrokePoint } from '../../components/gridCoordinates';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCanvasSize } from '../../components/useCanvasSize';
 import type { Strings } from '../../locales/en';

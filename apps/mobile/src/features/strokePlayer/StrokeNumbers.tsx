@@ -2,8 +2,8 @@ import type { StrokeData } from '@tiantian/core';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
 import { toGridPoint } from '../../components/gridCoordinates';
+import { ThemedText } from '../../components/ThemedText';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { positionStrokeNumbers } from './positionStrokeNumbers';
 

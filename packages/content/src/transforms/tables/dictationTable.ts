@@ -20,12 +20,10 @@ function listPhrases(reading: LexiconReading, vocabulary: Vocabulary, clips: Cli
 export function createDictationTable(entries: ResolvedEntry[], vocabulary: Vocabulary, clips: ClipCatalog): Tables {
   return {
     DictationPhrases: entries.flatMap(({ character, readings }) =>
-      readings
-        .slice(0, 1)
-        .map((reading) => ({
-          charId: getCharId(character),
-          phrases: JSON.stringify(listPhrases(reading, vocabulary, clips)),
-        })),
+      readings.slice(0, 1).map((reading) => ({
+        charId: getCharId(character),
+        phrases: JSON.stringify(listPhrases(reading, vocabulary, clips)),
+      })),
     ),
   };
 }
