@@ -48,8 +48,9 @@ test.describe('handwriting lookup', () => {
     ];
 
     await sendTouches('touchStart', getFingers(40).slice(0, 1));
-    await sendTouches('touchStart', getFingers(40));
-    for (const offset of [100, 160, 220, 280]) await sendTouches('touchMove', getFingers(offset));
+    for (const offset of [60, 80, 100]) await sendTouches('touchMove', getFingers(offset).slice(0, 1));
+    await sendTouches('touchStart', getFingers(100));
+    for (const offset of [160, 220, 280]) await sendTouches('touchMove', getFingers(offset));
     await sendTouches('touchEnd', []);
     await expect(page.getByTestId('candidates').getByRole('button').first()).toHaveAccessibleName('一 yī');
   });

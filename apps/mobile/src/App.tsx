@@ -6,7 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -79,6 +79,9 @@ export function App({ services }: { services: Services }): ReactElement {
   useEffect(() => {
     void services.userStore.synchronize();
     void services.contentStore.load();
+    // Retries a failed read or write, for example when the user returns from freeing up space.
+    const subscription = AppState.addEventListener('change', () => void services.userStore.synchronize());
+    return () => subscription.remove();
   }, [services]);
 
   return (

@@ -20,7 +20,12 @@ export const CharacterLink = memo(function CharacterLink({
 }: CharacterLinkProps): ReactElement {
   const openEntry = useOpenEntry();
   return (
-    <PlainButton aria-label={`${char} ${pinyin}`.trim()} onPress={() => openEntry(char)} style={styles.link}>
+    <PlainButton
+      accessibilityLanguage="zh-CN"
+      aria-label={`${char} ${pinyin}`.trim()}
+      onPress={() => openEntry(char, pinyin)}
+      style={styles.link}
+    >
       {pinyin !== '' && (
         <ThemedText variant="pinyin" isContent isCompact>
           {pinyin}

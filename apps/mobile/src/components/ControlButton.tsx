@@ -22,7 +22,7 @@ export function ControlButton({ label, icon, isPrimary = false, onPress }: Contr
       <PressableCard aria-label={label} onPress={onPress} style={[styles.card, isPrimary && styles.primaryCard]}>
         <ThemedIcon icon={icon} size={isPrimary ? 28 : 24} color={isPrimary ? 'onPrimary' : 'foreground'} />
       </PressableCard>
-      <ThemedText aria-hidden variant="caption" color="foregroundMuted" isCompact isCentered>
+      <ThemedText aria-hidden onPress={onPress} variant="caption" color="foregroundMuted" isCompact isCentered>
         {label}
       </ThemedText>
     </View>

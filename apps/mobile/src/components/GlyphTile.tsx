@@ -1,10 +1,11 @@
 import type { CharacterLabel } from '@tiantian/core';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { COMPACT_MAX_FONT_SCALE, CORNER_RADIUS, OUTLINE_WIDTH } from '../theme/metrics';
+import { CORNER_RADIUS, OUTLINE_WIDTH } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/ThemeContext';
 import { ThemedText } from './ThemedText';
+import { useCompactFontScale } from './useCompactFontScale';
 import { useTileColumns } from './useContentWidth';
 import { useOpenEntry } from './useRootNavigation';
 
@@ -13,8 +14,7 @@ const MIN_TILE_WIDTH = 62;
 
 /** Returns the columns of a grid of GlyphTiles, which widen with their text. */
 export function useGlyphTileColumns(): { columnCount: number; tileWidth: number } {
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), COMPACT_MAX_FONT_SCALE);
-  return useTileColumns(MIN_TILE_WIDTH * useTheme().contentScale * fontScale);
+  return useTileColumns(MIN_TILE_WIDTH * useTheme().contentScale * useCompactFontScale());
 }
 
 interface GlyphTileProps {
@@ -39,6 +39,7 @@ export function GlyphTile({
   return (
     <Pressable
       role="button"
+      accessibilityLanguage="zh-CN"
       aria-label={[glyph, pinyin, caption].filter(Boolean).join(' ')}
       onPress={onPress}
       style={({ pressed }) => [styles.tile, styles[pressed ? 'highlighted' : emphasis], { width }]}
@@ -78,7 +79,7 @@ export function CharacterTile({ character, emphasis, ...tileProps }: CharacterTi
       glyph={character.char}
       pinyin={character.pinyin}
       emphasis={emphasis ?? (character.level === 1 ? 'normal' : 'muted')}
-      onPress={() => openEntry(character.char)}
+      onPress={() => openEntry(character.char, character.pinyin)}
     />
   );
 }

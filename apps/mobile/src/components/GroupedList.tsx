@@ -52,7 +52,7 @@ export function PressableRow(props: PropsWithChildren<LinkRowProps>): ReactEleme
   return <Pressable role="button" {...props} style={({ pressed }) => [styles.row, pressed && styles.pressedRow]} />;
 }
 
-/** A row that leads somewhere, marked by a trailing arrow. */
+/** A navigation row, marked by a trailing arrow. */
 export function LinkRow({ children, ...props }: PropsWithChildren<LinkRowProps>): ReactElement {
   return (
     <PressableRow {...props}>

@@ -13,8 +13,11 @@ import { useRootNavigation } from './useRootNavigation';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** Bounds the work per frame during a scribble. A real stroke has under 200 points. */
+/** Bounds the work per frame during a scribble. A stroke across a phone's canvas has under 300 points. */
 const MAX_POINTS_PER_STROKE = 600;
+/** In pixels. Keeps a slow stroke from reaching the point limit. */
+const MIN_POINT_DISTANCE = 3;
+const MAX_STATIONARY_POINTS = 2;
 const NO_STROKES: readonly Polyline[] = [];
 
 interface InkCanvasProps {
@@ -54,14 +57,18 @@ export function InkCanvas({ size, strokes = NO_STROKES, onStroke }: InkCanvasPro
 
   const gesture = Gesture.Manual()
     .onTouchesDown(({ changedTouches: [touch] }, stateManager) => {
-      if (!touch || pointerId.get() !== null) return;
+      // A contact that has hardly moved, such as a resting knuckle, is replaced by the next one.
+      if (!touch || (pointerId.get() !== null && points.get().length > MAX_STATIONARY_POINTS)) return;
       pointerId.set(touch.id);
       points.set([[touch.x, touch.y]]);
       stateManager.activate();
     })
     .onTouchesMove(({ changedTouches }) => {
       const touch = changedTouches.find(({ id }) => id === pointerId.get());
-      if (touch && points.get().length < MAX_POINTS_PER_STROKE) points.set([...points.get(), [touch.x, touch.y]]);
+      const lastPoint = points.get().at(-1);
+      if (!touch || !lastPoint || points.get().length >= MAX_POINTS_PER_STROKE) return;
+      const distance = Math.hypot(touch.x - lastPoint[0], touch.y - lastPoint[1]);
+      if (distance >= MIN_POINT_DISTANCE) points.set([...points.get(), [touch.x, touch.y]]);
     })
     .onTouchesUp(({ changedTouches, numberOfTouches }, stateManager) => {
       if (changedTouches.some(({ id }) => id === pointerId.get())) {
@@ -70,7 +77,7 @@ export function InkCanvas({ size, strokes = NO_STROKES, onStroke }: InkCanvasPro
       }
       if (numberOfTouches === 0) stateManager.end();
     })
-    // The system took the touch, for example for a call. The partial stroke is discarded.
+    // The system cancelled the touch, for example for a call. The partial stroke is discarded.
     .onTouchesCancelled((_, stateManager) => {
       if (pointerId.get() === null) return;
       pointerId.set(null);

@@ -18,9 +18,9 @@ interface TianzigeProps extends PropsWithChildren {
 /** The four-square grid of school exercise books. */
 export function Tianzige({ size, shapes, children }: TianzigeProps): ReactElement {
   const { colors } = useTheme();
-  const pixel = VIEW_BOX_SIZE / size;
+  const unitsPerPixel = VIEW_BOX_SIZE / size;
   const isLarge = size >= LARGE_GRID_SIZE;
-  const frameWidth = (isLarge ? 2 : 1) * pixel;
+  const frameWidth = (isLarge ? 2 : 1) * unitsPerPixel;
   return (
     <View style={[styles.grid, { height: size, width: size }]}>
       <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
@@ -29,7 +29,7 @@ export function Tianzige({ size, shapes, children }: TianzigeProps): ReactElemen
           y={frameWidth / 2}
           width={VIEW_BOX_SIZE - frameWidth}
           height={VIEW_BOX_SIZE - frameWidth}
-          rx={4 * pixel}
+          rx={4 * unitsPerPixel}
           fill={colors.card}
           stroke={colors.gridLine}
           strokeWidth={frameWidth}

@@ -24,7 +24,7 @@ export function ToastHost(): ReactNode {
   const { toastStore } = useServices();
   const toast = useSyncExternalStore(toastStore.subscribe, toastStore.getState);
 
-  useAnnouncement(toast?.getMessage(strings) ?? null);
+  useAnnouncement(toast && [toast.getMessage(strings), toast.action?.getLabel(strings)].join(' '));
   useEffect(() => {
     if (!toast) return;
     // An open keyboard would cover the toast.
@@ -36,7 +36,7 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { action } = toast;
   return (
-    <View style={[styles.toast, { bottom, width }]}>
+    <View style={[styles.toast, !action && styles.passive, { bottom, width }]}>
       <ThemedText variant="detail" color="onInverse" style={styles.message}>
         {toast.getMessage(strings)}
       </ThemedText>
@@ -66,5 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SCREEN_PADDING,
     position: 'absolute',
   },
+  passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 15 },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '../locales/LocaleContext';
-import { CORNER_RADIUS, TILE_GAP } from '../theme/metrics';
+import { CORNER_RADIUS } from '../theme/metrics';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { PlainButton } from './buttons';
 import { Chevron } from './Chevron';
@@ -27,8 +27,9 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
           <PlainButton
             key={index}
             aria-label={`${character} ${syllable}`}
+            accessibilityLanguage="zh-CN"
             disabled={!isHanCharacter(character)}
-            onPress={() => openEntry(character === headword ? text : character)}
+            onPress={() => openEntry(character === headword ? text : character, syllable)}
             style={styles.character}
           >
             <RubyCharacter
@@ -39,12 +40,7 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
           </PlainButton>
         ))}
       </View>
-      <PlainButton
-        aria-label={strings.word.open(text)}
-        hitSlop={{ right: TILE_GAP }}
-        onPress={() => openEntry(text)}
-        style={styles.arrow}
-      >
+      <PlainButton aria-label={strings.word.open(text)} onPress={() => openEntry(text)} style={styles.arrow}>
         <Chevron />
       </PlainButton>
     </View>

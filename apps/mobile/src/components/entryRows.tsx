@@ -26,8 +26,9 @@ export function CharacterRow({ summary, outlines, ...rowProps }: CharacterRowPro
     <LinkRow
       {...rowProps}
       aria-label={`${char} ${pinyin}`}
+      accessibilityLanguage="zh-CN"
       accessibilityHint={firstSense ?? undefined}
-      onPress={() => openEntry(char)}
+      onPress={() => openEntry(char, pinyin)}
     >
       <View style={styles.grid}>
         {outlines === undefined ? (
@@ -60,6 +61,7 @@ export function WordRow({ summary, ...rowProps }: LinkRowProps & { summary: Word
     <LinkRow
       {...rowProps}
       aria-label={`${word} ${pinyin}`}
+      accessibilityLanguage="zh-CN"
       accessibilityHint={meaning ?? undefined}
       onPress={() => openEntry(word)}
     >

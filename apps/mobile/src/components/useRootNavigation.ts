@@ -12,12 +12,12 @@ export function useRootNavigation(): NativeStackNavigationProp<RouteParams> {
 }
 
 /** Returns a function that opens the page of a character or a word. */
-export function useOpenEntry(): (headword: string) => void {
+export function useOpenEntry(): (headword: string, pinyin?: string) => void {
   const navigation = useRootNavigation();
-  return (headword) => {
+  return (headword, pinyin) => {
     // The second tap of a double tap arrives after the first has pushed its screen.
     if (!navigation.isFocused()) return;
-    if (isSingleCharacter(headword)) navigation.push('CharacterDetail', { charId: getCharId(headword) });
+    if (isSingleCharacter(headword)) navigation.push('CharacterDetail', { charId: getCharId(headword), pinyin });
     else navigation.push('WordDetail', { word: headword });
   };
 }

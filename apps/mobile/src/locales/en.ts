@@ -201,6 +201,7 @@ export const EN_STRINGS = {
       `This removes the list and its ${formatCount(count, 'item')}. Other lists stay as they are.`,
     remove: 'Remove',
     removed: (headword: string) => `Removed ${headword}`,
+    removedSeveral: (count: number) => `Removed ${count} items`,
     undo: 'Undo',
     nameErrors: {
       empty: 'Enter a name.',

@@ -193,6 +193,7 @@ export const ZH_HANS_STRINGS: Strings = {
     deleteMessage: (count) => `里面的 ${count} 个字词会一起删除，别的字单不受影响。`,
     remove: '移除',
     removed: (headword) => `已移除“${headword}”`,
+    removedSeveral: (count) => `已移除 ${count} 个字词`,
     undo: '撤销',
     nameErrors: {
       empty: '请给字单起个名字。',

@@ -6,15 +6,16 @@ export type TabParams = { Lookup: undefined; Saved: undefined; Settings: undefin
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   InitialPicker: undefined;
-  SyllablePicker: { grouping: 'initial' | 'letter'; heading: string };
+  SyllablePicker: { grouping: 'initial' | 'letter'; groupKey: string };
   SyllableCharacters: { pinyinPlain: string; tone?: Tone };
   RadicalPicker: undefined;
   RadicalCharacters: RadicalKey;
   StrokeCountPicker: undefined;
   StrokeCountCharacters: { strokeCount: number };
   Handwriting: undefined;
-  CharacterDetail: { charId: number };
-  StrokePlayer: { charId: number };
+  /** `pinyin` is the reading by which the user found the character. */
+  CharacterDetail: { charId: number; pinyin?: string };
+  StrokePlayer: { charId: number; pinyin: string; audioFile: string | null };
   WordDetail: { word: string };
   CompoundList: { charId: number; kind: 'words' | 'idioms' };
   ListImport: { listId: string };

@@ -3,7 +3,7 @@ import { createStore, type ReadableStore } from '@tiantian/core';
 import type { Strings } from '../locales/en';
 
 /** Texts are functions of the locale's strings, so that services can show a toast without knowing the locale. */
-interface Toast {
+export interface Toast {
   getMessage: (strings: Strings) => string;
   action?: { getLabel: (strings: Strings) => string; run: () => void };
 }

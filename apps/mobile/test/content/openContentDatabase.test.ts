@@ -1,4 +1,13 @@
-import { copyFileSync, existsSync, mkdtempSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -13,7 +22,7 @@ let filePath;
 let copyAsset;
 
 /** Like expo-sqlite, copies the asset only if the file does not exist. */
-async function openAndClose() {
+function openCopy() {
   const file = {
     async open() {
       if (!existsSync(filePath)) copyAsset();
@@ -21,7 +30,11 @@ async function openAndClose() {
     },
     delete: async () => rmSync(filePath),
   };
-  await (await openContentDatabase(file, CONTENT_VERSION)).closeAsync();
+  return openContentDatabase(file, CONTENT_VERSION);
+}
+
+async function openAndClose() {
+  await (await openCopy()).closeAsync();
 }
 
 function writeTruncatedCopy() {
@@ -56,6 +69,18 @@ it.each([
 ])('replaces a copy that is %s', async (_, writeCopy) => {
   writeCopy();
   await openAndClose();
+  expect(copyAsset).toHaveBeenCalledTimes(1);
+});
+
+it('recovers on retry after a query reached a damaged page', async () => {
+  const bytes = readFileSync(BUILT_DATABASE_PATH);
+  writeFileSync(filePath, bytes.fill(0, bytes.length - 1_000_000, bytes.length - 500_000));
+  const database = await openCopy();
+  const readAllStrokes = () => database.getAllAsync('SELECT sum(length(strokeTypes)) FROM StrokeData', []);
+
+  await expect(readAllStrokes()).rejects.toThrow('malformed');
+  await Promise.all([readAllStrokes(), readAllStrokes()]);
+  await database.closeAsync();
   expect(copyAsset).toHaveBeenCalledTimes(1);
 });
 

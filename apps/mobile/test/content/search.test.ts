@@ -105,6 +105,10 @@ it.each(['画?点?', '画？点？', '?龙?睛', '画龙'])('finds 画龙点睛 
   expect(await findWords(input)).toContain('画龙点睛');
 });
 
+it('completes several idioms in one query', async () => {
+  expect(await findWords('1. 画（ ）点（ ） 2. 守（ ）待（ ）')).toEqual(['画龙点睛', '守株待兔']);
+});
+
 it('finds the words in a question', async () => {
   expect(await findWords('你喜欢春天吗？')).toEqual(expect.arrayContaining(['喜欢', '春天']));
 });

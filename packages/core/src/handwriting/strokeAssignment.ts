@@ -102,7 +102,7 @@ export function assignStrokes(
   return { pairs, cost };
 }
 
-/** Moves each template stroke as its paired neighbours moved, which forgives a component that is displaced whole. */
+/** Moves each template stroke as its paired neighbours moved, which tolerates a component that is displaced whole. */
 export function warpTemplate(
   templateStrokes: readonly StrokeDescriptor[],
   { pairs }: StrokeAssignment,

@@ -3,7 +3,7 @@ import type { CharacterSummary, TonedSyllable, WordSummary } from '../content/en
 import { toWordSummary } from '../content/wordSummary';
 import type { Tone } from '../pinyin/syllable';
 import { countCodePoints, getCharId, listHanCharacters } from '../text/han';
-import { MAX_CHARACTER_RESULTS, MAX_WORD_LENGTH, MAX_WORD_RESULTS, MAX_WORD_SEARCH_LENGTH } from './limits';
+import { MAX_CHARACTER_RESULTS, MAX_WORD_RESULTS, MAX_WORD_SEARCH_LENGTH } from './limits';
 import { type HanQuery, parseQuery, type PinyinQuery, type Query } from './parseQuery';
 import { matchesPinyinQuery, toSearchKey } from './searchKey';
 import { listWordCandidates } from './wordCandidates';
@@ -24,18 +24,23 @@ export type Search = (input: string) => Promise<SearchResults>;
 
 type Matches = Partial<Omit<SearchResults, 'queryKind' | 'isTruncated'>>;
 
+/** Text with gaps is a pattern, as a whole and phrase by phrase. Other text is the start of a longer word. */
+function listWordPatterns(text: string): string[] {
+  if (!text.includes('?')) return countCodePoints(text) > 1 ? [`${text}?*`] : [];
+  const patterns = [...new Set([text, ...text.split('，')])];
+  return patterns.filter((pattern) => pattern.includes('?') && listHanCharacters(pattern).length > 0);
+}
+
 async function findHanWords(repo: ContentRepo, phrases: string[]): Promise<WordSummary[]> {
   const text = [...phrases.join('，')].slice(0, MAX_WORD_SEARCH_LENGTH).join('');
-  const length = countCodePoints(text);
-  const canBeWord = length > 1 && length <= MAX_WORD_LENGTH && listHanCharacters(text).length > 0;
   const [patternMatches, containedWords] = await Promise.all([
-    canBeWord ? repo.searchWordsByPattern(text.includes('?') ? text : `${text}?*`, MAX_WORD_RESULTS + 1) : [],
+    Promise.all(listWordPatterns(text).map((pattern) => repo.searchWordsByPattern(pattern, MAX_WORD_RESULTS + 1))),
     repo.getWords(listWordCandidates(text)),
   ]);
   const summaries = containedWords.map(toWordSummary);
   return [
     ...summaries.filter(({ word }) => word === text),
-    ...patternMatches,
+    ...patternMatches.flat(),
     ...summaries.filter(({ word }) => word !== text),
   ];
 }

@@ -59,7 +59,7 @@ describe('gradeStroke', () => {
     expect(gradePoints('十', '120,420 900,450 120,430 900,440 120,410 900,460')).toBe('mismatch');
   });
 
-  it('forgives more offset in recall mode than in trace mode', () => {
+  it('tolerates more offset in recall mode than in trace mode', () => {
     expect(gradePoints('十', '120,680 900,710', { mode: 'trace' })).toBe('mismatch');
     expect(gradePoints('十', '120,680 900,710', { mode: 'recall' })).toBe('correct');
   });

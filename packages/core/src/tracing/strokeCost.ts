@@ -19,7 +19,7 @@ const TOLERANCES: Record<PracticeMode, Tolerances> = {
   trace: { position: 220, sizeRatio: 1.7, form: 0.6, bend: 0.5 },
   recall: { position: 340, sizeRatio: 2.1, form: 0.7, bend: 0.55 },
 };
-/** The radius of a typical dot. Adding it to every radius forgives the size and angle of short strokes most. */
+/** The radius of a typical dot. Adding it to every radius tolerates the size and angle of short strokes most. */
 const RADIUS_PADDING = 40;
 
 function getPaddedRadius(shape: Shape): number {

@@ -10,13 +10,18 @@ interface LeaveGuardProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Called when the question appears. */
+  onPrompt?: () => void;
 }
 
 /** While `isActive`, asks for confirmation before the screen is closed by any means. */
-export function LeaveGuard({ isActive, ...texts }: LeaveGuardProps): ReactNode {
+export function LeaveGuard({ isActive, onPrompt, ...texts }: LeaveGuardProps): ReactNode {
   const navigation = useRootNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setPendingAction(data.action));
+  usePreventRemove(isActive, ({ data }) => {
+    setPendingAction(data.action);
+    onPrompt?.();
+  });
   if (!pendingAction) return null;
   return (
     <ConfirmDialog

@@ -99,7 +99,7 @@ export function AnswerCard({ character }: { character: Character }): ReactElemen
             <RadicalLink
               key={`${alternative.radicalId}${alternative.form}`}
               radical={alternative}
-              label={entry.alternativeRadicals}
+              label={`${entry.alternativeRadicals} (${entry.alternativeRadical(alternative.extraStrokes)})`}
               style={styles.alternative}
             >
               <RadicalForm form={alternative.form}>

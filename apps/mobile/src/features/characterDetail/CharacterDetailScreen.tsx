@@ -10,7 +10,7 @@ import { SaveActions } from '../../components/saving/SaveActions';
 import { ScrollBody, StackScreen } from '../../components/Screen';
 import { StatusView } from '../../components/StatusView';
 import { ThemedText } from '../../components/ThemedText';
-import { type RootScreenProps, useOpenEntry } from '../../components/useRootNavigation';
+import { type RootScreenProps, useOpenEntry, useRootNavigation } from '../../components/useRootNavigation';
 import { useStrings } from '../../locales/LocaleContext';
 import { useServices } from '../../services/ServicesContext';
 import { useContentQuery } from '../../services/useContentQuery';
@@ -24,21 +24,33 @@ import { type Entry, loadEntry } from './loadEntry';
 import { RelatedSections } from './RelatedSections';
 import { StrokeOrderSection } from './StrokeOrderSection';
 
-function EntryBody(props: Entry): ReactElement {
+function EntryBody({ foundPinyin, ...props }: Entry & { foundPinyin: string | undefined }): ReactElement {
   const { character, strokeData } = props;
   const { entry } = useStrings();
   const { userStore } = useServices();
+  const navigation = useRootNavigation();
   const openEntry = useOpenEntry();
   const sendFeedback = useSendFeedback();
 
-  useAutoplay(character.readings.map(createSyllableUtterance)[0]);
+  const reading = character.readings.find(({ pinyin }) => pinyin === foundPinyin) ?? character.readings[0];
+
+  function openPlayer(): void {
+    if (reading)
+      navigation.navigate('StrokePlayer', {
+        charId: character.id,
+        pinyin: reading.pinyin,
+        audioFile: reading.audioFile,
+      });
+  }
+
+  useAutoplay(reading && createSyllableUtterance(reading));
   useEffect(() => {
     userStore.update('recentItems', (items) => addRecentItem(items, character.id, new Date()));
   }, [userStore, character.id]);
 
   return (
     <ScrollBody>
-      <CharacterOverview character={character} strokeData={strokeData} />
+      <CharacterOverview character={character} strokeData={strokeData} onWrite={openPlayer} />
       {character.standardForms.map(({ char, kind }) => (
         <BannerCard
           key={char}
@@ -73,7 +85,13 @@ export function CharacterDetailScreen({ route }: RootScreenProps<'CharacterDetai
   return (
     <StackScreen title={<ThemedText variant="kaiti">{char}</ThemedText>} actions={<SaveActions headword={char} />}>
       <QueryResult query={query}>
-        {(entry) => (entry ? <EntryBody {...entry} /> : <StatusView pose="notFound" title={failures.entryMissing} />)}
+        {(entry) =>
+          entry ? (
+            <EntryBody {...entry} foundPinyin={route.params.pinyin} />
+          ) : (
+            <StatusView pose="notFound" title={failures.entryMissing} />
+          )
+        }
       </QueryResult>
     </StackScreen>
   );

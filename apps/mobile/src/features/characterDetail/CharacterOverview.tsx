@@ -8,55 +8,72 @@ import { WrappingRow } from '../../components/Section';
 import { PronunciationCard } from '../../components/speechButtons';
 import { TianzigeGlyph } from '../../components/TianzigeCharacter';
 import { useContentWidth } from '../../components/useContentWidth';
-import { useRootNavigation } from '../../components/useRootNavigation';
 import { useStrings } from '../../locales/LocaleContext';
 import { createSyllableUtterance } from '../../services/useSpeech';
 import { useTheme } from '../../theme/ThemeContext';
 
 const GAP = 12;
+const GRID_WIDTH_FRACTION = 0.53;
 const MAX_GRID_SIZE = 260;
+/** At the large character size the buttons move below the grid, which grows by this factor. */
+const LARGE_GRID_SCALE = 1.5;
 const MIN_BUTTON_WIDTH = 134;
 /** More readings than this would make the column of buttons much taller than the grid. */
 const MAX_READINGS_BESIDE_GRID = 2;
 
-/** The character in its Tianzige, with a button for each reading and one for the stroke player. */
-export function CharacterOverview({
-  character,
-  strokeData,
-}: {
+interface CharacterOverviewProps {
   character: Character;
   strokeData: StrokeData | null;
-}): ReactElement {
+  onWrite: () => void;
+}
+
+/** The character in its Tianzige, with a button for each reading and one for the stroke player. */
+export function CharacterOverview({ character, strokeData, onWrite }: CharacterOverviewProps): ReactElement {
   const { entry } = useStrings();
-  const navigation = useRootNavigation();
   const contentWidth = useContentWidth();
-  const preferredSize = Math.min(contentWidth * 0.53, MAX_GRID_SIZE) * useTheme().contentScale;
-  const gridSize = Math.round(Math.min(preferredSize, contentWidth - GAP - MIN_BUTTON_WIDTH));
+  const isLarge = useTheme().contentScale > 1;
+  const sideGridSize = Math.min(
+    contentWidth * GRID_WIDTH_FRACTION,
+    contentWidth - GAP - MIN_BUTTON_WIDTH,
+    MAX_GRID_SIZE,
+  );
+  const gridSize = Math.round(isLarge ? sideGridSize * LARGE_GRID_SCALE : sideGridSize);
+  const hasTallReadingCard = !isLarge && character.readings.length === 1;
+
+  const grid = (
+    <View accessible role="img" aria-label={character.char} accessibilityLanguage="zh-CN" style={styles.grid}>
+      <TianzigeGlyph char={character.char} outlines={strokeData?.strokes ?? null} size={gridSize} />
+    </View>
+  );
   const readingCards = character.readings.map((reading) => (
     <PronunciationCard
       key={reading.id}
       utterance={createSyllableUtterance(reading)}
-      style={[styles.button, character.readings.length === 1 && styles.onlyReading]}
+      style={[styles.button, hasTallReadingCard && styles.onlyReading]}
     />
   ));
+  const writeButton = strokeData && (
+    <ActionButton label={entry.writeIt} icon={Brush} variant="primary" style={styles.button} onPress={onWrite} />
+  );
 
+  if (isLarge) {
+    return (
+      <View style={styles.overview}>
+        {grid}
+        <WrappingRow>
+          {readingCards}
+          {writeButton}
+        </WrappingRow>
+      </View>
+    );
+  }
   return (
     <View style={styles.overview}>
       <View style={styles.row}>
-        <View accessible role="img" aria-label={character.char} accessibilityLanguage="zh-CN">
-          <TianzigeGlyph char={character.char} outlines={strokeData?.strokes ?? null} size={gridSize} />
-        </View>
+        {grid}
         <View style={styles.buttons}>
           {readingCards.slice(0, MAX_READINGS_BESIDE_GRID)}
-          {strokeData && (
-            <ActionButton
-              label={entry.writeIt}
-              icon={Brush}
-              variant="primary"
-              style={styles.button}
-              onPress={() => navigation.navigate('StrokePlayer', { charId: character.id })}
-            />
-          )}
+          {writeButton}
         </View>
       </View>
       {readingCards.length > MAX_READINGS_BESIDE_GRID && (
@@ -68,6 +85,7 @@ export function CharacterOverview({
 
 const styles = StyleSheet.create({
   overview: { gap: GAP },
+  grid: { alignItems: 'center' },
   row: { flexDirection: 'row', gap: GAP },
   buttons: { flex: 1, gap: 10 },
   button: { flexGrow: 1 },

@@ -1,6 +1,6 @@
 import type { Etymology } from '@tiantian/core';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { CharacterLink } from '../../components/CharacterLink';
@@ -33,7 +33,9 @@ export function EtymologySection({ char, etymology }: { char: string; etymology:
                 </ThemedText>
               </Fragment>
             ))}
-            <TianzigeCharacter char={char} size={GRID_SIZE} />
+            <View accessible aria-label={char}>
+              <TianzigeCharacter char={char} size={GRID_SIZE} />
+            </View>
           </WrappingRow>
           {formation && <Badge text={entry.formations[formation]} />}
         </WrappingRow>

@@ -49,6 +49,13 @@ it('speaks nothing while paused', async () => {
   expect(listPlayedClips(device)).toEqual(['shan1.mp3']);
 });
 
+it('pauses while asking whether to stop', async () => {
+  await startDictation(['山']);
+  await pressControl('Back');
+  await pressControl('Cancel');
+  expect(screen.getByText('Paused')).toBeVisible();
+});
+
 it('starts the item again on Repeat', async () => {
   const device = await startDictation(['山']);
   await pressControl('Repeat');

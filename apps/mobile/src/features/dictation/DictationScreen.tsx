@@ -34,6 +34,7 @@ function Exercise({ items, pace, paceControl }: ExerciseProps): ReactElement {
       )}
       <LeaveGuard
         isActive
+        onPrompt={() => dispatch({ type: 'pause' })}
         title={dictation.leaveTitle}
         message={dictation.leaveMessage}
         confirmLabel={dictation.leave}

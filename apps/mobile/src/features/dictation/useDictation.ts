@@ -21,7 +21,7 @@ const REPETITION_GAP_MS = 1500;
 function speakItemTwice(
   speaker: Speaker,
   { pinyin, phrases }: DictationItem,
-  onEnd: (wasHeard: boolean) => void,
+  onEnd: (didFinish: boolean) => void,
 ): () => void {
   let isCancelled = false;
   let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -56,7 +56,7 @@ export function useDictation(
   // Depends on the whole state, so that Repeat restarts an item that is already being spoken.
   useEffect(() => {
     if (!item || state.status !== 'speaking') return;
-    return speakItemTwice(speaker, item, (wasHeard) => dispatch({ type: wasHeard ? 'speechEnded' : 'pause' }));
+    return speakItemTwice(speaker, item, (didFinish) => dispatch({ type: didFinish ? 'speechEnded' : 'pause' }));
   }, [speaker, state, item]);
 
   useEffect(() => {

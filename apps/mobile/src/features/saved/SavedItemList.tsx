@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { getHeadword, removeHeadword, restoreItem, type SavedItem, type SavedList } from '@tiantian/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
+import type { Toast } from '../../services/createToastStore';
 import { useServices } from '../../services/ServicesContext';
 import { useSavedLists } from '../../services/useSavedLists';
 import { SavedItemRow } from './SavedItemRow';
@@ -13,16 +14,22 @@ export function SavedItemList({ list }: { list: SavedList }): ReactElement {
   const { toastStore } = useServices();
   const { changeLists } = useSavedLists();
 
+  /** The removals that the visible toast can undo, newest first. */
+  const undoRef = useRef<{ toast: Toast; removals: { item: SavedItem; index: number }[] }>(null);
+
   function removeItem(item: SavedItem, index: number): void {
-    const headword = getHeadword(item);
-    if (!changeLists((lists) => removeHeadword(lists, list.id, headword))) return;
-    toastStore.show({
-      getMessage: ({ saved }) => saved.removed(headword),
-      action: {
-        getLabel: ({ saved }) => saved.undo,
-        run: () => changeLists((lists) => restoreItem(lists, list.id, item, index)),
-      },
-    });
+    if (!changeLists((lists) => removeHeadword(lists, list.id, getHeadword(item)))) return;
+    const earlierRemovals = undoRef.current?.toast === toastStore.getState() ? undoRef.current.removals : [];
+    const removals = [{ item, index }, ...earlierRemovals];
+    const restoreItems = (lists: SavedList[]): SavedList[] =>
+      removals.reduce((current, removal) => restoreItem(current, list.id, removal.item, removal.index), lists);
+    const toast: Toast = {
+      getMessage: ({ saved }) =>
+        removals.length === 1 ? saved.removed(getHeadword(item)) : saved.removedSeveral(removals.length),
+      action: { getLabel: ({ saved }) => saved.undo, run: () => changeLists(restoreItems) },
+    };
+    undoRef.current = { toast, removals };
+    toastStore.show(toast);
   }
 
   return (

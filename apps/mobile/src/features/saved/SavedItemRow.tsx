@@ -20,8 +20,8 @@ interface SavedItemRowProps {
   onRemove: () => void;
 }
 
-/** Stands in while the row loads, and keeps a headword that a content update dropped visible and removable. */
-function createBareSummary(headword: string): Summary {
+/** Used while the row loads. Also keeps a headword that a content update dropped visible and removable. */
+function createPlaceholderSummary(headword: string): Summary {
   if (!isSingleCharacter(headword)) return { word: headword, pinyin: '', meaning: ' ' };
   return { id: getCharId(headword), char: headword, level: null, pinyin: '', hintWord: null, firstSense: ' ' };
 }
@@ -34,7 +34,7 @@ async function loadSummary({ repo }: Content, headword: string): Promise<Summary
 function EntryRow({ headword, onRemove, isOpen }: SavedItemRowProps & { isOpen: boolean }): ReactElement {
   const { saved } = useStrings();
   const query = useContentQuery(loadSummary, headword);
-  const summary = (query.status === 'ready' ? query.data : undefined) ?? createBareSummary(headword);
+  const summary = (query.status === 'ready' ? query.data : undefined) ?? createPlaceholderSummary(headword);
   const rowProps = {
     disabled: isOpen,
     accessibilityActions: [{ name: 'remove', label: saved.remove }],

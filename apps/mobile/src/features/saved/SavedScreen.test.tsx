@@ -27,6 +27,14 @@ it('restores a removed item at its position on Undo', async () => {
   expect(readStoredLists(userRepo).Starred).toEqual(['山', '水', '河水']);
 });
 
+it('undoes consecutive removals together', async () => {
+  const userRepo = await openSaved();
+  await pressControl('Remove 山');
+  await pressControl('Remove 河水');
+  await pressControl('Undo');
+  expect(readStoredLists(userRepo).Starred).toEqual(['山', '水', '河水']);
+});
+
 it('offers Undo for 5 seconds', async () => {
   await openSaved();
   await pressControl('Remove 水');

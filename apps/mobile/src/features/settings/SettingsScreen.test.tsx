@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { openEntry, pressControl, renderApp } from '../../../test/appDriver';
+import { listPlayedClips, openEntry, pressControl, renderApp, searchFor } from '../../../test/appDriver';
 import { TEXT_VARIANTS } from '../../theme/typography';
 
 async function openSettings(overrides) {
@@ -22,6 +22,15 @@ it('plays the first reading on opening when autoplay is on', async () => {
   await pressControl('Autoplay pronunciation', 'switch');
   await returnToEntry();
   expect(device.audioOutput.playbacks).toEqual([{ clipFiles: ['mu4.mp3'], isLoaded: true }]);
+});
+
+it('autoplays the reading that was pressed', async () => {
+  const device = await openSettings();
+  await pressControl('Autoplay pronunciation', 'switch');
+  await pressControl('Lookup');
+  await searchFor('hao4');
+  await pressControl('好 hào');
+  expect(listPlayedClips(device)).toEqual(['hao4.mp3']);
 });
 
 it('shows a definition as plain text when its pinyin is off', async () => {

@@ -6,7 +6,10 @@ import { LinkRow, PressableRow, StaticRow } from '../../components/GroupedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ThemedIcon } from '../../components/ThemedIcon';
 import { ThemedText } from '../../components/ThemedText';
+import { useCompactFontScale } from '../../components/useCompactFontScale';
 import { createThemedStyles } from '../../theme/ThemeContext';
+
+const CHOICES_WIDTH = 216;
 
 interface RowLabelProps {
   icon: LucideIcon;
@@ -34,10 +37,11 @@ export function ChoiceRow<Value extends string>({
   ...control
 }: ValueProps<Value> & { options: Record<Value, string> }): ReactElement {
   const styles = useStyles();
+  const flexBasis = CHOICES_WIDTH * useCompactFontScale();
   return (
     <StaticRow style={styles.choiceRow}>
       <RowLabel icon={icon} label={control.label} />
-      <SegmentedControl {...control} style={styles.choices} />
+      <SegmentedControl {...control} style={[styles.choices, { flexBasis }]} />
     </StaticRow>
   );
 }
@@ -68,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   label: { alignItems: 'center', flexDirection: 'row', flexGrow: 1000, flexShrink: 1, gap: 14, minHeight: 40 },
   labelText: { flexShrink: 1 },
   choiceRow: { flexWrap: 'wrap' },
-  choices: { flexBasis: 216, flexGrow: 1 },
+  choices: { flexGrow: 1 },
   track: { alignItems: 'flex-start', backgroundColor: colors.switchTrack, borderRadius: 16, padding: 3, width: 52 },
   checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { backgroundColor: colors.onPrimary, borderRadius: 13, height: 26, width: 26 },

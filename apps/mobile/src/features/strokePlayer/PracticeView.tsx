@@ -31,7 +31,7 @@ import { StrokeGrid } from './StrokeGrid';
 /** The header, mode control, counter, prompt and buttons. */
 const RESERVED_HEIGHT = 336;
 /** How long an accepted stroke takes to fill in its Kaiti shape. */
-const SETTLE_DURATION_MS = 160;
+const FILL_DURATION_MS = 160;
 
 function getPrompt({ practice }: Strings, mode: PracticeMode, { verdict, demonstrationCount }: PracticeState): string {
   // A wrong order or direction is more useful to hear than a plain request to watch.
@@ -50,7 +50,7 @@ export function PracticeView({ mode, strokeData }: { mode: PracticeMode; strokeD
   const prompt = getPrompt(strings, mode, state);
   useAnnouncement(status === 'writing' ? prompt : null);
 
-  const restart = (): void => dispatch({ type: 'restart' });
+  const restartPractice = (): void => dispatch({ type: 'restart' });
   const gradeInk = (ink: Polyline): void =>
     dispatch({ type: 'draw', stroke: ink.map((point) => toStrokePoint(point, gridSize)) });
 
@@ -68,7 +68,7 @@ export function PracticeView({ mode, strokeData }: { mode: PracticeMode; strokeD
             strokeData={strokeData}
             strokeIndex={strokeIndex - 1}
             gridSize={gridSize}
-            durationMs={SETTLE_DURATION_MS}
+            durationMs={FILL_DURATION_MS}
             color="foreground"
           />
         )}
@@ -102,7 +102,7 @@ export function PracticeView({ mode, strokeData }: { mode: PracticeMode; strokeD
               ))}
             </WrappingRow>
           )}
-          <ActionButton label={practice.tryAgain} icon={RotateCcw} variant="primary" onPress={restart} />
+          <ActionButton label={practice.tryAgain} icon={RotateCcw} variant="primary" onPress={restartPractice} />
         </CompletionCard>
       </ScrollBody>
     );
@@ -117,7 +117,7 @@ export function PracticeView({ mode, strokeData }: { mode: PracticeMode; strokeD
       />
       <MascotPrompt message={prompt} />
       <View style={styles.buttons}>
-        <ActionButton label={player.restart} icon={RotateCcw} onPress={restart} style={styles.button} />
+        <ActionButton label={player.restart} icon={RotateCcw} onPress={restartPractice} style={styles.button} />
         <ActionButton
           label={practice.showHint}
           icon={Lightbulb}

@@ -1,4 +1,4 @@
-import type { PracticeMode, Reading, StrokeData } from '@tiantian/core';
+import type { PracticeMode, StrokeData } from '@tiantian/core';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -21,29 +21,24 @@ import { PracticeView } from './PracticeView';
 
 const MODE_ICONS = { watch: Eye, trace: Pointer, recall: Pencil };
 
-async function loadPlayerData(
-  { repo }: Content,
-  charId: number,
-): Promise<{ reading: Reading; strokeData: StrokeData }> {
-  const [character, strokeData] = await Promise.all([repo.getCharacter(charId), repo.getStrokes(charId)]);
-  const reading = character?.readings[0];
-  if (!reading || !strokeData) throw new Error(`charId ${charId} has no reading or no stroke data`);
-  return { reading, strokeData };
+async function loadStrokeData({ repo }: Content, charId: number): Promise<StrokeData> {
+  const strokeData = await repo.getStrokes(charId);
+  if (!strokeData) throw new Error(`charId ${charId} has no stroke data`);
+  return strokeData;
 }
 
 export function StrokePlayerScreen({ route }: RootScreenProps<'StrokePlayer'>): ReactElement {
   const { player, entry } = useStrings();
   const [mode, setMode] = useState<'watch' | PracticeMode>('watch');
-  const query = useContentQuery(loadPlayerData, route.params.charId);
-  const reading = query.status === 'ready' ? query.data.reading : null;
+  const query = useContentQuery(loadStrokeData, route.params.charId);
   const title = (
     <>
       <ThemedText variant="kaiti">{String.fromCodePoint(route.params.charId)}</ThemedText>{' '}
-      <ThemedText variant="pinyinBold">{reading?.pinyin}</ThemedText>
+      <ThemedText variant="pinyinBold">{route.params.pinyin}</ThemedText>
     </>
   );
   return (
-    <StackScreen title={title} actions={reading && <SpeakerButton utterance={createSyllableUtterance(reading)} />}>
+    <StackScreen title={title} actions={<SpeakerButton utterance={createSyllableUtterance(route.params)} />}>
       <SegmentedControl
         label={entry.writeIt}
         options={player.modes}
@@ -53,7 +48,7 @@ export function StrokePlayerScreen({ route }: RootScreenProps<'StrokePlayer'>): 
         style={styles.modes}
       />
       <QueryResult query={query}>
-        {({ strokeData }) =>
+        {(strokeData) =>
           mode === 'watch' ? (
             <PlaybackView strokeData={strokeData} />
           ) : (

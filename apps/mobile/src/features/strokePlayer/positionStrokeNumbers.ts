@@ -1,6 +1,6 @@
 import { measureDistance, type Point, type Polyline } from '@tiantian/core';
 
-/** Turns away from the preferred direction, tried in order until a position is free. */
+/** Offsets in radians from the preferred direction, tried in order until a position is free. */
 const ANGLE_OFFSETS = [0, 1, -1, 2, -2, 3, -3, 4].map((step) => (step * Math.PI) / 4);
 
 /** Returns the centre of each stroke's number badge: just before the stroke's start, and clear of earlier badges. */

@@ -1,5 +1,8 @@
 import { selectMetadata, type SqlDatabase } from './SqlDatabase';
 
+/** SQLite's text for SQLITE_CORRUPT. The drivers do not expose the result code. */
+const CORRUPTION_MESSAGE = 'database disk image is malformed';
+
 /** The device's copy of the bundled database. */
 export interface DatabaseFile {
   /** Copies the bundled asset unless the file exists, then opens it. The copy is not atomic. */
@@ -22,12 +25,45 @@ async function openVerifiedDatabase(file: DatabaseFile, expectedVersion: string)
   }
 }
 
-/** Opens `file`, replacing it once if it is truncated, damaged or from another release. */
-export async function openContentDatabase(file: DatabaseFile, expectedVersion: string): Promise<SqlDatabase> {
+async function openOrReplaceDatabase(file: DatabaseFile, expectedVersion: string): Promise<SqlDatabase> {
   try {
     return await openVerifiedDatabase(file, expectedVersion);
   } catch {
     await file.delete();
     return openVerifiedDatabase(file, expectedVersion);
   }
+}
+
+/**
+ * Opens `file`, replacing it if it is truncated or from another release. A query that later reaches a damaged page
+ * fails, and the next query replaces the file.
+ */
+export async function openContentDatabase(file: DatabaseFile, expectedVersion: string): Promise<SqlDatabase> {
+  let database = await openOrReplaceDatabase(file, expectedVersion);
+  let status: 'open' | 'damaged' | 'deleted' = 'open';
+  let replacement: Promise<void> | null = null;
+
+  async function replaceFile(): Promise<void> {
+    if (status === 'damaged') {
+      await database.closeAsync();
+      await file.delete();
+      status = 'deleted';
+    }
+    database = await openOrReplaceDatabase(file, expectedVersion);
+    status = 'open';
+  }
+
+  return {
+    async getAllAsync(sql, parameters) {
+      // Concurrent queries share one replacement.
+      if (status !== 'open') await (replacement ??= replaceFile().finally(() => (replacement = null)));
+      try {
+        return await database.getAllAsync(sql, parameters);
+      } catch (error) {
+        if (String(error).includes(CORRUPTION_MESSAGE)) status = 'damaged';
+        throw error;
+      }
+    },
+    closeAsync: () => database.closeAsync(),
+  };
 }

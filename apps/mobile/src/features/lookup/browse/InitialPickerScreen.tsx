@@ -25,7 +25,7 @@ export function InitialPickerScreen({ navigation }: RootScreenProps<'InitialPick
           values={grouping === 'initial' ? INITIALS : INDEX_LETTERS}
           color="pinyinMode"
           minKeyWidth={66}
-          onSelect={(heading) => navigation.navigate('SyllablePicker', { grouping, heading })}
+          onSelect={(groupKey) => navigation.navigate('SyllablePicker', { grouping, groupKey })}
         />
       </ScrollBody>
     </StackScreen>

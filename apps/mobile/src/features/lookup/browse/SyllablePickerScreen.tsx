@@ -48,13 +48,13 @@ function SyllableGroup({ pinyinPlain, variants }: { pinyinPlain: string; variant
 }
 
 export function SyllablePickerScreen({ route }: RootScreenProps<'SyllablePicker'>): ReactElement {
-  const { grouping, heading } = route.params;
+  const { grouping, groupKey } = route.params;
   const { browse } = useStrings();
   const paddingBottom = useBottomPadding();
-  const getHeading = grouping === 'initial' ? getInitial : getIndexLetter;
-  const syllables = useContent().syllables.filter(({ pinyinPlain }) => getHeading(pinyinPlain) === heading);
+  const getGroupKey = grouping === 'initial' ? getInitial : getIndexLetter;
+  const syllables = useContent().syllables.filter(({ pinyinPlain }) => getGroupKey(pinyinPlain) === groupKey);
   return (
-    <StackScreen title={<ThemedText variant="pinyinBold">{heading}</ThemedText>}>
+    <StackScreen title={<ThemedText variant="pinyinBold">{groupKey}</ThemedText>}>
       <FlashList
         data={[...groupBy(syllables, ({ pinyinPlain }) => pinyinPlain)]}
         renderItem={({ item: [pinyinPlain, variants] }) => (

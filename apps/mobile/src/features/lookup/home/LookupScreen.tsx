@@ -43,6 +43,7 @@ function LookupContent(): ReactElement {
   }, []);
   const clearInput = useCallback(() => {
     inputRef.current?.clear();
+    setField(({ key }) => ({ key, initialText: '' }));
     setInput('');
   }, []);
   const cancelSearch = useCallback(() => {
