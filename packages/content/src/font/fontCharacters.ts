@@ -8,6 +8,8 @@ const PRINTABLE_ASCII = 'U+20-7e';
 const CJK_RADICALS_SUPPLEMENT = 'U+2e80-2eff';
 const CJK_STROKES = 'U+31c0-31ef';
 const PINYIN_LETTERS = 'āáǎàōóǒòēéěèīíǐìūúǔùüǖǘǚǜêńňǹḿ';
+/** Radical forms that are neither an IDS component nor in the supplement block. */
+const UNLISTED_RADICAL_FORMS = '龺';
 const PUNCTUATION_AND_SYMBOLS =
   '\u3000，。、；：？！“”‘’（）《》〈〉「」『』【】〔〕［］—–…·～／％＋－＝×÷°℃〇々□①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳';
 
@@ -26,6 +28,7 @@ export const listFontCharacters = memoize((): Set<string> => {
     ...listVariantForms(),
     ...[PRINTABLE_ASCII, CJK_RADICALS_SUPPLEMENT, CJK_STROKES].flatMap(parseUnicodeRange),
     ...PINYIN_LETTERS,
+    ...UNLISTED_RADICAL_FORMS,
     ...PUNCTUATION_AND_SYMBOLS,
   ];
   return new Set([...listCharacters(), ...optionalCharacters.filter((character) => sourceCharacters.has(character))]);
