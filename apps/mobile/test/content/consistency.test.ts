@@ -17,7 +17,7 @@ it('stores extra strokes as the stroke count minus the strokes of the radical fo
 it('defines every reading of every standard character', async () => {
   const undefinedReadings = await selectRows(`
     SELECT char, Reading.pinyin FROM Reading JOIN Character ON Character.id = charId
-    WHERE level IS NOT NULL AND Reading.id NOT IN (SELECT readingId FROM Definition)`);
+    WHERE Character.level IS NOT NULL AND Reading.id NOT IN (SELECT readingId FROM Definition)`);
   expect(undefinedReadings).toEqual([]);
 });
 
