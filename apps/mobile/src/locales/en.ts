@@ -57,6 +57,7 @@ export const EN_STRINGS = {
     characters: 'Characters',
     otherTones: 'Other tones',
     words: 'Words',
+    relatedWords: 'Related words',
     noMatch: 'No matching character',
     noMatchHint: 'Try pinyin such as shui3, or use ? for a character you don’t know: 画?点?',
     completions: 'Did you mean',

@@ -55,6 +55,7 @@ export const ZH_HANS_STRINGS: Strings = {
     characters: '汉字',
     otherTones: '其他声调',
     words: '词语',
+    relatedWords: '相关词语',
     noMatch: '没有找到这个字',
     noMatchHint: '试试输入拼音，比如 shui3；不会写的字可以用问号代替：画？点？',
     completions: '你要找的是不是',

@@ -19,6 +19,12 @@ it('searches for a completion that is pressed', async () => {
   expect(listVisibleHeadwords()).toEqual(['水']);
 });
 
+it('lists a typed word before its characters', async () => {
+  await renderApp();
+  await searchFor('火山');
+  expect(listVisibleHeadwords()).toEqual(['火山', '火', '山']);
+});
+
 it('asks to refine a search with over 200 results', async () => {
   await renderApp(REAL_CONTENT);
   await searchFor('yi');

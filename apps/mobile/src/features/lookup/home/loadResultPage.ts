@@ -1,4 +1,10 @@
-import { type CharacterSummary, parseSyllable, type SearchResults, type WordSummary } from '@tiantian/core';
+import {
+  type CharacterSummary,
+  listHanCharacters,
+  parseSyllable,
+  type SearchResults,
+  type WordSummary,
+} from '@tiantian/core';
 
 import type { Content } from '../../../services/createContentStore';
 
@@ -6,12 +12,20 @@ import type { Content } from '../../../services/createContentStore';
 export const FIRST_ROW_COUNT = 6;
 
 export type ResultItem =
-  | { type: 'title'; section: 'characters' | 'otherTones' | 'words' }
+  | { type: 'title'; section: 'characters' | 'otherTones' | 'words' | 'relatedWords' }
   | { type: 'character'; summary: CharacterSummary; outlines: string[] | null | undefined }
   | { type: 'word'; summary: WordSummary };
 
+function getHanText(text: string): string {
+  return listHanCharacters(text).join('');
+}
+
 /** Flattens `results` into titled sections, omitting the empty ones. */
-function listResultItems({ characters, words, tone }: SearchResults, firstOutlines: (string[] | null)[]): ResultItem[] {
+function listResultItems(
+  input: string,
+  { characters, words, tone }: SearchResults,
+  firstOutlines: (string[] | null)[],
+): ResultItem[] {
   const characterItems = characters.map((summary, index) => ({
     type: 'character' as const,
     summary,
@@ -19,10 +33,18 @@ function listResultItems({ characters, words, tone }: SearchResults, firstOutlin
   }));
   const hasRequestedTone = ({ summary }: { summary: CharacterSummary }): boolean =>
     tone === null || parseSyllable(summary.pinyin).tone === tone;
+  const wordItems = words.map((summary) => ({ type: 'word' as const, summary }));
+  const typedText = getHanText(input);
+  // The word that was typed goes first, where the keyboard cannot cover it.
+  const typedWordItems = wordItems.filter(({ summary }) => getHanText(summary.word) === typedText);
   const sections = [
+    { section: 'words', items: typedWordItems },
     { section: 'characters', items: characterItems.filter(hasRequestedTone) },
     { section: 'otherTones', items: characterItems.filter((item) => !hasRequestedTone(item)) },
-    { section: 'words', items: words.map((summary) => ({ type: 'word' as const, summary })) },
+    {
+      section: typedWordItems.length > 0 ? 'relatedWords' : 'words',
+      items: wordItems.filter((item) => !typedWordItems.includes(item)),
+    },
   ] as const;
   return sections.flatMap(({ section, items }): ResultItem[] =>
     items.length > 0 ? [{ type: 'title', section }, ...items] : [],
@@ -37,5 +59,5 @@ export interface ResultPage extends SearchResults {
 export async function loadResultPage({ search, repo }: Content, input: string): Promise<ResultPage> {
   const results = await search(input);
   const firstOutlines = await repo.getOutlines(results.characters.slice(0, FIRST_ROW_COUNT).map(({ id }) => id));
-  return { ...results, input, items: listResultItems(results, firstOutlines) };
+  return { ...results, input, items: listResultItems(input, results, firstOutlines) };
 }
