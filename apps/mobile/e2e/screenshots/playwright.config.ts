@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import baseConfig from '../../playwright.config';
+// The production-mode bundle has no development overlay.
+import baseConfig from '../../bench/playwright.config';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const VIEWPORTS = {

@@ -1,5 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { type DictationAction, type DictationItem, listHanCharacters, type ReviewState } from '@tiantian/core';
+import {
+  alignPinyin,
+  type DictationAction,
+  type DictationItem,
+  isHanCharacter,
+  type ReviewState,
+} from '@tiantian/core';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -29,6 +35,7 @@ function AnswerRow({ item: { headword, pinyin }, itemNumber, isMissed, onToggle 
   const styles = useStyles();
   const { contentScale } = useTheme();
   const { dictation } = useStrings();
+  const characters = alignPinyin(headword, pinyin).filter(({ character }) => isHanCharacter(character));
   return (
     <PlainButton
       role="checkbox"
@@ -40,16 +47,16 @@ function AnswerRow({ item: { headword, pinyin }, itemNumber, isMissed, onToggle 
       <ThemedText variant="label" color="foregroundMuted" isCompact>
         {itemNumber}
       </ThemedText>
-      <View style={styles.answer}>
-        <ThemedText variant="pinyin" isContent>
-          {pinyin}
-        </ThemedText>
-        <WrappingRow style={styles.grids}>
-          {listHanCharacters(headword).map((char, index) => (
-            <TianzigeCharacter key={index} char={char} size={GRID_SIZE * contentScale} />
-          ))}
-        </WrappingRow>
-      </View>
+      <WrappingRow style={styles.answer}>
+        {characters.map(({ character, pinyin: syllable }, index) => (
+          <View key={index} style={styles.character}>
+            <ThemedText variant="pinyin" isContent isCompact>
+              {syllable}
+            </ThemedText>
+            <TianzigeCharacter char={character} size={GRID_SIZE * contentScale} />
+          </View>
+        ))}
+      </WrappingRow>
       <ThemedIcon icon={isMissed ? X : Check} color={isMissed ? 'danger' : 'success'} size={28} />
     </PlainButton>
   );
@@ -100,6 +107,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 12,
   },
   missedRow: { backgroundColor: colors.primaryContainer, borderColor: colors.danger },
-  answer: { flex: 1, gap: 2, paddingBottom: 10, paddingTop: 4 },
-  grids: { gap: 4 },
+  answer: { flex: 1, gap: 4, paddingBottom: 10, paddingTop: 4 },
+  character: { alignItems: 'center', justifyContent: 'flex-end' },
 }));
