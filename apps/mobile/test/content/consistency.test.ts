@@ -46,6 +46,12 @@ it('has a clip for at least 99.8% of the standard readings', async () => {
   expect(coverage).toBeGreaterThanOrEqual(0.998);
 });
 
+it('links a rare variant to the standard character that its gloss names', async () => {
+  expect((await realContentRepo.getCharacter(getCharId('磥'))).standardForms).toMatchObject([
+    { char: '磊', kind: 'variant' },
+  ]);
+});
+
 it('links a traditional form to its standard character', async () => {
   expect((await realContentRepo.getCharacter(getCharId('國'))).standardForms).toMatchObject([
     { char: '国', kind: 'traditional' },

@@ -1,8 +1,11 @@
 import type { CharacterEntry, Lexicon, LexiconEtymology, LexiconReading } from '../sources/lexicon';
 import { type MarkedText, parseMarkedText } from '../sources/markedText';
+import { loadStandardLevels } from '../sources/mojidata';
 import { listCharacters } from './characterSet';
 import { getDefaultReadings } from './readings';
 import { type FormRelation, loadFormRelations } from './standardForms';
+
+const VARIANT_GLOSS_PATTERN = /^同“(.)”/u;
 
 export interface ResolvedEtymology extends Omit<LexiconEtymology, 'text'> {
   sentences: MarkedText[];
@@ -23,6 +26,14 @@ export function getFirstReading({ character, readings: [reading] }: ResolvedEntr
 /** The first example word identifies a reading in result rows and in dictation. */
 export function getHintWord({ senses }: LexiconReading): MarkedText | undefined {
   return senses.flatMap((sense) => sense.words)[0];
+}
+
+/** Returns the relations of the variant tables, or else the one that a gloss such as "同“磊”，…" states. */
+export function listFormRelations({ character: form, readings }: ResolvedEntry): FormRelation[] {
+  const levels = loadStandardLevels();
+  const standard = VARIANT_GLOSS_PATTERN.exec(readings[0]?.senses[0]?.text.text ?? '')?.[1];
+  const isGlossedVariant = standard !== undefined && levels.has(standard) && !levels.has(form);
+  return loadFormRelations().get(form) ?? (isGlossedVariant ? [{ form, standard, kind: 'variant' }] : []);
 }
 
 function resolveEtymology(etymology: LexiconEtymology | null): ResolvedEtymology | null {

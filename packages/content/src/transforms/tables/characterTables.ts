@@ -5,10 +5,9 @@ import { getTextPinyin } from '../../pinyin/textPinyin';
 import { loadCharacterRanks } from '../../sources/frequency';
 import { loadStandardLevels } from '../../sources/mojidata';
 import type { Row, Tables } from '../../writers/writeDatabase';
-import { getFirstReading, type ResolvedEntry, type ResolvedEtymology } from '../entries';
+import { getFirstReading, listFormRelations, type ResolvedEntry, type ResolvedEtymology } from '../entries';
 import { loadRadicalIndex } from '../radicals/radicalIndex';
 import { loadSimilarCharacters } from '../similarCharacters';
-import { loadFormRelations } from '../standardForms';
 import { loadStrokeGraphics } from '../strokes/strokeGraphics';
 import { loadStrokeSequences } from '../strokes/strokeSequences';
 import { loadStructures } from '../structure/structures';
@@ -60,7 +59,7 @@ function createCharacterRows(entries: ResolvedEntry[]): Row[] {
 export function createCharacterTables(entries: ResolvedEntry[]): Tables {
   return {
     Character: createCharacterRows(entries),
-    StandardForm: [...loadFormRelations().values()].flatMap((relations) =>
+    StandardForm: entries.map(listFormRelations).flatMap((relations) =>
       relations.map(({ form, standard, kind }, order) => ({
         charId: getCharId(form),
         order,
