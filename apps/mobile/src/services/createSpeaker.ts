@@ -21,12 +21,12 @@ export function createSpeaker(
   const { getState, setState, subscribe } = createStore<string | null>(null);
   let endCurrentUtterance: ((outcome: SpeechOutcome) => void) | null = null;
 
-  function stop(): void {
+  function stopUtterance(): void {
     endCurrentUtterance?.('stopped');
   }
 
-  function speak(utteranceId: string, clipFiles: readonly string[]): Promise<SpeechOutcome> {
-    stop();
+  function playUtterance(utteranceId: string, clipFiles: readonly string[]): Promise<SpeechOutcome> {
+    stopUtterance();
     if (clipFiles.length === 0) {
       onNotice('audioUnavailable');
       return Promise.resolve('failed');
@@ -61,5 +61,5 @@ export function createSpeaker(
     });
   }
 
-  return { getState, subscribe, speak, stop };
+  return { getState, subscribe, speak: playUtterance, stop: stopUtterance };
 }

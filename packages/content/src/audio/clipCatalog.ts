@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { groupBy, NEUTRAL_TONE, parseSyllable, type Syllable } from '@tiantian/core';
+import { ERHUA_SUFFIX, groupBy, NEUTRAL_TONE, parseSyllable, type Syllable } from '@tiantian/core';
 
 import { applyThirdToneSandhi } from './toneSandhi';
 import { type Voice, VOICES } from './voices';
@@ -24,7 +24,6 @@ export interface SpokenSyllable extends Syllable {
 
 const CATALOG_FILE_NAME = 'catalog.json';
 const DIRECTORY_PREFIX_LENGTH = 2;
-const ERHUA_SUFFIX = 'r';
 
 /** Returns a name that is valid for an Android resource: "hao3", "lv4", "ma5", or "hua1r" for huār. */
 export function getClipKey({ plain, tone, hasErhua = false }: SpokenSyllable): string {

@@ -1,4 +1,4 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, listPlayedClips, pressControl, renderApp } from '../../../test/appDriver';
@@ -33,6 +33,17 @@ it('speaks a character twice with its hint word, in one voice', async () => {
 it('hides the answer while dictating', async () => {
   await startDictation(['河水']);
   expect(screen.queryByText(/河|hé/)).toBeNull();
+});
+
+it('dictates in another order when shuffled', async () => {
+  const device = await renderApp({ userRepo: createStarredUserRepo(['山', '水']) });
+  await pressControl('Saved');
+  await pressControl('Dictation');
+  await pressControl('Shuffle', 'checkbox');
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0);
+  await pressControl('Start');
+  random.mockRestore();
+  expect(listPlayedClips(device)).toEqual(['shui3.mp3']);
 });
 
 it('moves on after the writing time', async () => {

@@ -55,8 +55,13 @@ export async function openContentDatabase(file: DatabaseFile, expectedVersion: s
 
   return {
     async getAllAsync(sql, parameters) {
-      // Concurrent queries share one replacement.
-      if (status !== 'open') await (replacement ??= replaceFile().finally(() => (replacement = null)));
+      if (status !== 'open') {
+        // Concurrent queries share one replacement.
+        replacement ??= replaceFile().finally(() => {
+          replacement = null;
+        });
+        await replacement;
+      }
       try {
         return await database.getAllAsync(sql, parameters);
       } catch (error) {
