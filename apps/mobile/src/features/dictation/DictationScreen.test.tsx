@@ -40,7 +40,9 @@ it('dictates in another order when shuffled', async () => {
   await pressControl('Saved');
   await pressControl('Dictation');
   await pressControl('Shuffle', 'checkbox');
-  const random = jest.spyOn(Math, 'random').mockReturnValue(0);
+  // Decreasing sort keys reverse the items.
+  let sortKey = 1;
+  const random = jest.spyOn(Math, 'random').mockImplementation(() => (sortKey /= 2));
   await pressControl('Start');
   random.mockRestore();
   expect(listPlayedClips(device)).toEqual(['shui3.mp3']);
