@@ -7,6 +7,9 @@ import { loadStandardLevels } from '../sources/mojidata';
 import { getAttestedReadings, loadStandardReadings } from '../transforms/readings';
 import { findSentenceProblems, findWordProblems, isCircularDefinition } from './lexiconText';
 
+/** The style guide's limit, which keeps the words of a sense within two rows on a phone. */
+const MAX_EXAMPLE_WORDS = 4;
+
 function findExampleWordProblems(character: string, reading: string, word: MarkedText): string[] {
   const headwordIndexes = listHanCharacters(word.text).flatMap((other, index) => (other === character ? [index] : []));
   if (headwordIndexes.length === 0) return [`example word "${word.text}" does not contain the headword`];
@@ -25,6 +28,9 @@ function findSenseProblems(character: string, reading: string, { text, words }: 
   return [
     ...findSentenceProblems(text),
     ...(isCircularDefinition(character, text.text) ? [`definition "${text.text}" is circular`] : []),
+    ...(words.length > MAX_EXAMPLE_WORDS
+      ? [`definition "${text.text}" has ${words.length} example words, expected at most ${MAX_EXAMPLE_WORDS}`]
+      : []),
     ...words.flatMap((word) => findExampleWordProblems(character, reading, word)),
   ];
 }

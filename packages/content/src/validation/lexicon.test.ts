@@ -35,6 +35,7 @@ it('names the file and the entry of a problem', () => {
 it.each([
   ['an example word without the headword', '[让人满意。, 朋友]', 'does not contain the headword'],
   ['an example word with another reading', '[让人满意。, 爱好]', 'is read with "hào"'],
+  ['a fifth example word', '[让人满意。, 好人 好事 美好 良好 好处]', 'expected at most 4'],
   ['a circular definition', '美好。', 'is circular'],
   ['Latin text', '就是good。', 'expected only Han characters'],
   ['a blocked term', '不是弱智。', 'blocked term'],
