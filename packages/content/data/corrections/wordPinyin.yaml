@@ -9,7 +9,7 @@
     同行(xíng) 同行(háng) 好(hǎo)吃 好(hào)吃 转(zhuǎn)向 转(zhuàn)向 分子(zǐ) 分(fèn)子(zǐ)
 - reason: The neutral tone is standard, and the preferred source omits it
   words: >-
-    口袋(dai) 挖苦(ku)
+    口袋(dai) 挖苦(ku) 大人(ren)
     告诉(su) 名字(zi) 主意(yi) 晌午(wu) 早上(shang) 晚上(shang) 清楚(chu) 打扮(ban) 脑袋(dai) 厉害(hai) 关系(xi)
     学生(sheng) 扁担(dan) 棉花(hua) 和尚(shang) 铁匠(jiang) 木匠(jiang) 石匠(jiang) 运气(qi) 养活(huo) 比画(hua)
     唾沫(mo) 尺寸(cun) 分寸(cun) 价钱(qian) 架势(shi) 厚实(shi) 舒坦(tan) 数落(luo) 眨巴(ba) 泥巴(ba) 哼唧(ji) 扒拉(la)
@@ -31,7 +31,7 @@
     拿主意(yi) 馊主意(yi) 打主意(yi) 碰运气(qi) 山药(yao)蛋 赔不是(shi) 玫瑰(gui)花 乔装打扮(ban) 红高粱(liang)
     耍脾气(qi) 机灵(ling)鬼 小气(qi)鬼 早上(shang)好 葫芦(lu)丝 枇杷(pa)膏 竹篱笆(ba) 挖空心思(si) 铁蒺藜(li) 车轱辘(lu)
     到时候(hou) 天底下(xia) 组成部分(fen) 一小部分(fen) 费力气(qi) 血缘关系(xi) 心里头(tou) 皮包骨头(tou) 二十四节气(qi)
-    乡下(xia)人 鹌鹑(chun)蛋 眨眼睛(jing) 山大(dài)王(wang)
+    老地方(fang) 乡下(xia)人 鹌鹑(chun)蛋 眨眼睛(jing) 山大(dài)王(wang)
 - reason: Textbooks print the full tone where the preferred source has a neutral one
   words: >-
     哈哈(hā) 熟悉(xī) 气氛(fēn) 喉咙(lóng) 樱桃(táo) 妈咪(mī) 茉莉(lì)花 茉莉(lì)花茶 逍遥自在(zài) 结结巴巴(bā)
