@@ -14,6 +14,14 @@ it('stores extra strokes as the stroke count minus the strokes of the radical fo
   expect(mismatches).toEqual([]);
 });
 
+it.each([1, 2, 12])('lists each character of %i strokes with its own attributes', async (strokeCount) => {
+  const expectedCharacters = await selectRows(`
+    SELECT id, char, level, pinyin, substr(strokeSequence, 1, 2) AS firstStrokes FROM Character
+    WHERE strokeCount = ${strokeCount} ORDER BY id`);
+  const characters = await realContentRepo.byStrokeCount(strokeCount);
+  expect(characters.sort((left, right) => left.id - right.id)).toEqual(expectedCharacters);
+});
+
 it('defines every reading of every standard character', async () => {
   const undefinedReadings = await selectRows(`
     SELECT char, Reading.pinyin FROM Reading JOIN Character ON Character.id = charId

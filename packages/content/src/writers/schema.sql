@@ -23,8 +23,14 @@ CREATE INDEX CharacterByRadical ON Character (radicalId);
 CREATE INDEX CharacterByStrokeCount ON Character (strokeCount);
 CREATE INDEX CharacterByFrequency ON Character (frequencyRank);
 
--- A list has up to 2,000 characters. One JSON value crosses into JavaScript several times faster than as many rows.
-CREATE TABLE StrokeCountList (strokeCount INTEGER PRIMARY KEY, matches TEXT NOT NULL);
+-- A list has up to 2,000 characters. Parallel strings cross into JavaScript many times faster than as many rows.
+CREATE TABLE StrokeCountList (
+  strokeCount INTEGER PRIMARY KEY,
+  chars TEXT NOT NULL,
+  pinyin TEXT NOT NULL,
+  levels TEXT NOT NULL, -- one digit for each character, 0 if it has no level
+  firstStrokes TEXT NOT NULL -- two stroke classes for each character, one if strokeCount is 1
+);
 
 CREATE TABLE Reading (
   id INTEGER PRIMARY KEY,

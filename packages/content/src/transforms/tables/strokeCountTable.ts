@@ -1,4 +1,4 @@
-import { getCharId, groupBy, parseSyllable, type StrokeCountTuple } from '@tiantian/core';
+import { groupBy, parseSyllable } from '@tiantian/core';
 
 import { getRequired } from '../../getRequired';
 import { loadStandardLevels } from '../../sources/mojidata';
@@ -6,25 +6,36 @@ import type { Tables } from '../../writers/writeDatabase';
 import { getFirstReading, type ResolvedEntry } from '../entries';
 import { loadStrokeSequences } from '../strokes/strokeSequences';
 
-function createListItem(entry: ResolvedEntry): { strokeCount: number; sortKey: string; tuple: StrokeCountTuple } {
+interface ListItem {
+  character: string;
+  pinyin: string;
+  strokeSequence: string;
+  sortKey: string;
+}
+
+function createListItem(entry: ResolvedEntry): ListItem {
   const { character } = entry;
   const pinyin = getFirstReading(entry);
   const { plain, tone } = parseSyllable(pinyin);
   const strokeSequence = getRequired(loadStrokeSequences(), character);
   return {
-    strokeCount: strokeSequence.length,
+    character,
+    pinyin,
+    strokeSequence,
     // Dictionary order: letters, tone, then stroke sequence.
     sortKey: [plain, tone, strokeSequence, character].join(' '),
-    tuple: [getCharId(character), loadStandardLevels().get(character) ?? null, pinyin, strokeSequence.slice(0, 2)],
   };
 }
 
 export function createStrokeCountTable(entries: ResolvedEntry[]): Tables {
   const sortedItems = entries.map(createListItem).sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1));
   return {
-    StrokeCountList: [...groupBy(sortedItems, (item) => item.strokeCount)].map(([strokeCount, items]) => ({
+    StrokeCountList: [...groupBy(sortedItems, (item) => item.strokeSequence.length)].map(([strokeCount, items]) => ({
       strokeCount,
-      matches: JSON.stringify(items.map((item) => item.tuple)),
+      chars: items.map(({ character }) => character).join(''),
+      pinyin: items.map(({ pinyin }) => pinyin).join(' '),
+      levels: items.map(({ character }) => loadStandardLevels().get(character) ?? 0).join(''),
+      firstStrokes: items.map(({ strokeSequence }) => strokeSequence.slice(0, 2)).join(''),
     })),
   };
 }

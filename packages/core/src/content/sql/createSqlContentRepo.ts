@@ -1,11 +1,9 @@
 import type { ContentRepo } from '../ContentRepo';
-import type { Level, StrokeData } from '../entities';
+import type { StrokeData } from '../entities';
 import { selectCharacter } from './selectCharacter';
+import { selectStrokeCountList } from './selectStrokeCountList';
 import { selectMetadata, type SqlDatabase } from './SqlDatabase';
 import { createWordQueries } from './wordQueries';
-
-/** An element of `StrokeCountList.matches`. */
-export type StrokeCountTuple = [id: number, level: Level, pinyin: string, firstStrokes: string];
 
 /** The columns of Reading that make a CharacterSummary. */
 const SUMMARY_COLUMNS = `Reading.charId AS id, char(Reading.charId) AS char, Reading.level, Reading.pinyin,
@@ -37,20 +35,7 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
         [radicalId, form],
       ),
 
-    async byStrokeCount(strokeCount) {
-      const [row] = await database.getAllAsync<{ matches: string }>(
-        'SELECT matches FROM StrokeCountList WHERE strokeCount = ?',
-        [strokeCount],
-      );
-      const tuples = row ? (JSON.parse(row.matches) as StrokeCountTuple[]) : [];
-      return tuples.map(([id, level, pinyin, firstStrokes]) => ({
-        id,
-        char: String.fromCodePoint(id),
-        level,
-        pinyin,
-        firstStrokes,
-      }));
-    },
+    byStrokeCount: (strokeCount) => selectStrokeCountList(database, strokeCount),
 
     getCharacter: (charId) => selectCharacter(database, charId),
 

@@ -1,61 +1,45 @@
-import type { Character, CharacterRadical, Etymology, Formation, PinyinText, Reading, StandardForm } from '../entities';
+import type { Character } from '../entities';
 import type { SqlDatabase } from './SqlDatabase';
 
-interface CharacterRow extends Omit<Character, 'radicals' | 'readings' | 'etymology' | 'standardForms'> {
-  formation: Formation | null;
-  components: string;
-  etymology: string | null;
-  etymologyPinyin: string;
-}
+// A query costs five asynchronous calls into expo-sqlite, so one query assembles the whole Character as JSON.
 
-async function selectReadings(database: SqlDatabase, charId: number): Promise<Reading[]> {
-  const [readings, definitions, compounds] = await Promise.all([
-    database.getAllAsync<Omit<Reading, 'definitions'>>(
-      'SELECT id, pinyin, pinyinPlain, audioFile FROM Reading WHERE charId = ? ORDER BY "order"',
-      [charId],
-    ),
-    database.getAllAsync<PinyinText & { id: number; readingId: number }>(
-      `SELECT Definition.id, readingId, text, Definition.pinyin
-       FROM Reading JOIN Definition ON readingId = Reading.id
-       WHERE charId = ? ORDER BY Definition."order"`,
-      [charId],
-    ),
-    database.getAllAsync<PinyinText & { definitionId: number }>(
-      `SELECT definitionId, word AS text, pinyin FROM Compound
-       WHERE charId = ? AND definitionId IS NOT NULL ORDER BY "order"`,
-      [charId],
-    ),
-  ]);
-  const listCompounds = (definitionId: number): PinyinText[] =>
-    compounds.filter((row) => row.definitionId === definitionId).map(({ text, pinyin }) => ({ text, pinyin }));
-  return readings.map((reading) => ({
-    ...reading,
-    definitions: definitions
-      .filter((definition) => definition.readingId === reading.id)
-      .map(({ id, text, pinyin }) => ({ text, pinyin, compounds: listCompounds(id) })),
-  }));
-}
+const COMPOUNDS_SQL = `
+  SELECT json_group_array(json_object('text', word, 'pinyin', pinyin) ORDER BY "order")
+  FROM Compound WHERE charId = ?1 AND definitionId = Definition.id`;
+
+const DEFINITIONS_SQL = `
+  SELECT json_group_array(
+    json_object('text', text, 'pinyin', pinyin, 'compounds', json((${COMPOUNDS_SQL}))) ORDER BY "order")
+  FROM Definition WHERE readingId = Reading.id`;
+
+const READINGS_SQL = `
+  SELECT json_group_array(
+    json_object('id', id, 'pinyin', pinyin, 'pinyinPlain', pinyinPlain, 'audioFile', audioFile,
+      'definitions', json((${DEFINITIONS_SQL}))) ORDER BY "order")
+  FROM Reading WHERE charId = ?1`;
+
+const RADICALS_SQL = `
+  SELECT json_group_array(
+    json_object('radicalId', radicalId, 'form', form, 'name', name, 'extraStrokes', extraStrokes) ORDER BY "order")
+  FROM RadicalIndex WHERE charId = ?1`;
+
+const STANDARD_FORMS_SQL = `
+  SELECT json_group_array(json_object('id', standardId, 'char', char(standardId), 'kind', kind) ORDER BY "order")
+  FROM StandardForm WHERE charId = ?1`;
+
+const CHARACTER_SQL = `
+  SELECT json_object(
+    'id', id, 'char', char, 'level', level, 'structure', structure,
+    'strokeCount', strokeCount, 'strokeSequence', strokeSequence,
+    'readings', json((${READINGS_SQL})),
+    'radicals', json((${RADICALS_SQL})),
+    'standardForms', json((${STANDARD_FORMS_SQL})),
+    'etymology', CASE WHEN etymology IS NOT NULL THEN
+      json_object('text', etymology, 'pinyin', etymologyPinyin, 'formation', formation, 'components', json(components))
+    END
+  ) AS character FROM Character WHERE id = ?1`;
 
 export async function selectCharacter(database: SqlDatabase, charId: number): Promise<Character | null> {
-  const [[row], readings, radicals, standardForms] = await Promise.all([
-    database.getAllAsync<CharacterRow>(
-      `SELECT id, char, level, strokeCount, strokeSequence, structure, formation, components, etymology, etymologyPinyin
-       FROM Character WHERE id = ?`,
-      [charId],
-    ),
-    selectReadings(database, charId),
-    database.getAllAsync<CharacterRadical>(
-      'SELECT radicalId, form, name, extraStrokes FROM RadicalIndex WHERE charId = ? ORDER BY "order"',
-      [charId],
-    ),
-    database.getAllAsync<StandardForm>(
-      'SELECT standardId AS id, char(standardId) AS char, kind FROM StandardForm WHERE charId = ? ORDER BY "order"',
-      [charId],
-    ),
-  ]);
-  if (!row) return null;
-  const { formation, components, etymology: text, etymologyPinyin: pinyin, ...attributes } = row;
-  const etymology =
-    text === null ? null : { text, pinyin, formation, components: JSON.parse(components) as Etymology['components'] };
-  return { ...attributes, radicals, readings, etymology, standardForms };
+  const [row] = await database.getAllAsync<{ character: string }>(CHARACTER_SQL, [charId]);
+  return row ? (JSON.parse(row.character) as Character) : null;
 }
