@@ -77,3 +77,9 @@ test('keeps a starred character after a restart', async ({ page }) => {
   await pressControl(page, 'Saved', 'tab');
   await expect(getControl(page, 'Starred · 1', 'radio')).toBeVisible();
 });
+
+test('mounts the longest entry to its last section without scrolling', async ({ page }) => {
+  await openApp(page);
+  await openEntry(page, '打');
+  await expect(getControl(page, 'Origin', 'heading')).toBeAttached();
+});

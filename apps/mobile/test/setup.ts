@@ -1,8 +1,12 @@
 // Replaces only what needs a native runtime. The app's own modules are never mocked.
 import { jest } from '@jest/globals';
+import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// Jest's View has no layout, so an IncrementalColumn never fills the screen and mounts all its children.
+View.prototype.getBoundingClientRect = () => ({ bottom: 0 });
 
 jest.mock(
   'react-native-safe-area-context',

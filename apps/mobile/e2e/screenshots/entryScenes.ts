@@ -24,6 +24,7 @@ defineScenes('entries', async ({ page, capture, strings: { entry, common } }) =>
     await pressControl(page, common.back);
   }
   await openEntry(page, '凲');
+  await getControl(page, entry.reportError).waitFor();
   await scrollToHeading(page, entry.meanings);
   await capture('entry-no-definition');
   await pressControl(page, common.back);

@@ -1,4 +1,4 @@
-import { getControl, openApp, pressControl } from '../pageDriver';
+import { getControl, openApp, openEntry, pressControl } from '../pageDriver';
 import { defineScenes, storeSection } from './sceneFixtures';
 
 defineScenes('settings', async ({ page, capture, strings: { tabs, settings, common } }) => {
@@ -37,4 +37,16 @@ defineScenes('loading and failures', async ({ page, capture, strings: { tabs, co
   await capture('failure-content');
   await pressControl(page, tabs.saved, 'tab');
   await capture('failure-saved-read');
+});
+
+defineScenes('crash', async ({ page, capture, strings: { failures } }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    String.fromCodePoint = () => {
+      throw new Error('Simulated render failure');
+    };
+  });
+  await openEntry(page, '好');
+  await page.getByText(failures.crashTitle).waitFor();
+  await capture('failure-crash');
 });

@@ -17,12 +17,7 @@ export function GroupTitle({ title }: { title: string }): ReactElement {
 }
 
 export function RowSeparator(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.separatorTrack}>
-      <View style={styles.separator} />
-    </View>
-  );
+  return <View style={useStyles().separator} />;
 }
 
 /** A short group of rows. A virtualised list composes GroupTitle, RowSeparator and the rows itself. */
@@ -72,8 +67,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 14,
   },
   spacer: { borderBottomColor: colors.divider, borderBottomWidth: 1, height: 16 },
-  separatorTrack: { backgroundColor: colors.surface, paddingLeft: SCREEN_PADDING },
-  separator: { backgroundColor: colors.divider, height: 1 },
+  separator: {
+    backgroundColor: colors.divider,
+    borderLeftColor: colors.surface,
+    borderLeftWidth: SCREEN_PADDING,
+    height: 1,
+  },
   row: {
     alignItems: 'center',
     backgroundColor: colors.surface,

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStrings } from '../locales/LocaleContext';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../theme/metrics';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SCREEN_PADDING, SECTION_GAP } from '../theme/metrics';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { IconButton } from './buttons';
 import { ThemedText } from './ThemedText';
@@ -111,5 +111,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 8,
   },
   fixedBody: { flexBasis: 0, flexShrink: 1 },
-  body: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_PADDING, paddingTop: 12 },
+  body: { flexGrow: 1, gap: SECTION_GAP, paddingHorizontal: SCREEN_PADDING, paddingTop: SECTION_GAP },
 }));

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, TILE_GAP } from '../theme/metrics';
@@ -17,10 +17,11 @@ export function SectionHeading({ title, action }: { title: string; action?: Reac
 
 export function Section({
   children,
+  style,
   ...heading
-}: PropsWithChildren<{ title: string; action?: ReactNode }>): ReactElement {
+}: Pick<ViewProps, 'children' | 'style'> & { title: string; action?: ReactNode }): ReactElement {
   return (
-    <View>
+    <View style={style}>
       <SectionHeading {...heading} />
       {children}
     </View>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorToken } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeContext';
@@ -14,9 +14,7 @@ interface ThemedIconProps {
 
 export function ThemedIcon({ icon: Icon, size = 22, color = 'foreground', fill }: ThemedIconProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Icon size={size} color={colors[color]} fill={fill ? colors[fill] : 'none'} />
-    </View>
-  );
+  return <Icon size={size} color={colors[color]} fill={fill ? colors[fill] : 'none'} style={styles.icon} />;
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

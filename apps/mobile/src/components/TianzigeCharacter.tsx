@@ -49,6 +49,6 @@ export function TianzigeCharacter({ char, size }: TianzigeCharacterProps): React
   const query = useContentQuery(loadGlyph, char);
   if (query.status === 'failed') return <TianzigeGlyph char={char} size={size} outlines={null} />;
   // A recycled list row still holds the result for its previous character.
-  if (query.status === 'loading' || query.data.char !== char) return <Tianzige size={size} />;
-  return <TianzigeGlyph {...query.data} size={size} />;
+  const isLoaded = query.status === 'ready' && query.data.char === char;
+  return <TianzigeGlyph char={char} size={size} outlines={isLoaded ? query.data.outlines : []} />;
 }

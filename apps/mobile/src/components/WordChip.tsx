@@ -10,6 +10,9 @@ import { Chevron } from './Chevron';
 import { RubyCharacter } from './RubyText';
 import { useOpenEntry } from './useRootNavigation';
 
+/** The minimum touch target on iOS. At this width, two words of two characters fit a line of a 360-point phone. */
+const CELL_WIDTH = 44;
+
 interface WordChipProps extends PinyinText {
   /** The character whose page shows the chip. It is highlighted, and opens the word since its own page is open. */
   headword?: string;
@@ -50,12 +53,12 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
 const useStyles = createThemedStyles((colors) => ({
   chip: { backgroundColor: colors.surfaceMuted, borderRadius: CORNER_RADIUS, flexDirection: 'row', maxWidth: '100%' },
   characters: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap' },
-  character: { alignItems: 'center', justifyContent: 'flex-end', minWidth: 40, paddingVertical: 3 },
+  character: { alignItems: 'center', justifyContent: 'flex-end', minWidth: CELL_WIDTH, paddingVertical: 3 },
   arrow: {
     alignItems: 'center',
     borderLeftColor: colors.card,
     borderLeftWidth: 1,
     justifyContent: 'center',
-    width: 30,
+    width: CELL_WIDTH,
   },
 }));

@@ -30,14 +30,12 @@ export function CharacterRow({ summary, outlines, ...rowProps }: CharacterRowPro
       accessibilityHint={firstSense ?? undefined}
       onPress={() => openEntry(char, pinyin)}
     >
-      <View style={styles.grid}>
-        {outlines === undefined ? (
-          <TianzigeCharacter char={char} size={size} />
-        ) : (
-          <TianzigeGlyph char={char} size={size} outlines={outlines} />
-        )}
-      </View>
-      <View style={styles.texts}>
+      {outlines === undefined ? (
+        <TianzigeCharacter char={char} size={size} />
+      ) : (
+        <TianzigeGlyph char={char} size={size} outlines={outlines} />
+      )}
+      <View style={[styles.texts, { minHeight: size }]}>
         <View style={styles.firstLine}>
           <ThemedText variant="pinyinBold" color="primary" isContent>
             {pinyin}
@@ -85,7 +83,6 @@ export function WordRow({ summary, ...rowProps }: LinkRowProps & { summary: Word
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingVertical: 4 },
-  texts: { flex: 1, paddingVertical: 4 },
+  texts: { flex: 1, justifyContent: 'center', marginVertical: 4 },
   firstLine: { alignItems: 'center', columnGap: 10, flexDirection: 'row', flexWrap: 'wrap' },
 });

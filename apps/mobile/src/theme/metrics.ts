@@ -5,6 +5,7 @@ export const CORNER_RADIUS = 6;
 export const OUTLINE_WIDTH = 2;
 export const SHADOW_OFFSET = 3;
 export const TILE_GAP = 8;
+export const SECTION_GAP = 12;
 export const TAB_BAR_HEIGHT = 58;
 export const PRESSED_OPACITY = 0.55;
 export const DISABLED_OPACITY = 0.4;

@@ -1,11 +1,10 @@
 import { type Character, type CharacterRadical, getIndexLetter } from '@tiantian/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { PlainButton } from '../../components/buttons';
+import { Chevron } from '../../components/Chevron';
 import { OutlinedCard } from '../../components/OutlinedCard';
-import { ThemedIcon } from '../../components/ThemedIcon';
 import { ThemedText } from '../../components/ThemedText';
 import { useRootNavigation } from '../../components/useRootNavigation';
 import { useStrings } from '../../locales/LocaleContext';
@@ -55,7 +54,7 @@ function RadicalForm({ form, children }: PropsWithChildren<{ form: string }>): R
         {form}
       </ThemedText>
       {children}
-      <ThemedIcon icon={ChevronRight} color="primary" size={16} />
+      <Chevron />
     </View>
   );
 }

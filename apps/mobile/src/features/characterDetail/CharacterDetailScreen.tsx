@@ -1,13 +1,15 @@
 import { addRecentItem } from '@tiantian/core';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BannerCard } from '../../components/BannerCard';
 import { TextButton } from '../../components/buttons';
 import { QueryResult } from '../../components/ContentBoundary';
-import { Deferred } from '../../components/Deferred';
+import { IncrementalColumn } from '../../components/IncrementalColumn';
 import { SaveActions } from '../../components/saving/SaveActions';
 import { ScrollBody, StackScreen } from '../../components/Screen';
+import { SectionHeading } from '../../components/Section';
 import { StatusView } from '../../components/StatusView';
 import { ThemedText } from '../../components/ThemedText';
 import { type RootScreenProps, useOpenEntry, useRootNavigation } from '../../components/useRootNavigation';
@@ -16,16 +18,17 @@ import { useServices } from '../../services/ServicesContext';
 import { useContentQuery } from '../../services/useContentQuery';
 import { useSendFeedback } from '../../services/useSendFeedback';
 import { createSyllableUtterance, useAutoplay } from '../../services/useSpeech';
+import { SECTION_GAP } from '../../theme/metrics';
 import { AnswerCard } from './AnswerCard';
 import { CharacterOverview } from './CharacterOverview';
-import { DefinitionSection } from './DefinitionSection';
 import { EtymologySection } from './EtymologySection';
 import { type Entry, loadEntry } from './loadEntry';
-import { RelatedSections } from './RelatedSections';
+import { CharacterSection, CompoundSection } from './RelatedSections';
+import { renderDefinitions } from './renderDefinitions';
 import { StrokeOrderSection } from './StrokeOrderSection';
 
 function EntryBody({ foundPinyin, ...props }: Entry & { foundPinyin: string | undefined }): ReactElement {
-  const { character, strokeData } = props;
+  const { character, strokeData, compounds, similarCharacters, homophones } = props;
   const { entry } = useStrings();
   const { userStore } = useServices();
   const navigation = useRootNavigation();
@@ -50,49 +53,66 @@ function EntryBody({ foundPinyin, ...props }: Entry & { foundPinyin: string | un
 
   return (
     <ScrollBody>
-      <CharacterOverview character={character} strokeData={strokeData} onWrite={openPlayer} />
-      {character.standardForms.map(({ char, kind }) => (
-        <BannerCard
-          key={char}
-          char={char}
-          title={entry.standardForm[kind](char)}
-          hint={entry.standardFormHint}
-          background="pinyinModeContainer"
-          onPress={() => openEntry(char)}
-        />
-      ))}
-      <AnswerCard character={character} />
-      <StrokeOrderSection strokeSequence={character.strokeSequence} strokeData={strokeData} />
-      <DefinitionSection character={character} />
-      <Deferred>
-        <RelatedSections {...props} />
+      <IncrementalColumn>
+        {' '}
+        <View style={styles.summary}>
+          <CharacterOverview character={character} strokeData={strokeData} onWrite={openPlayer} />
+          {character.standardForms.map(({ char, kind }) => (
+            <BannerCard
+              key={char}
+              char={char}
+              title={entry.standardForm[kind](char)}
+              hint={entry.standardFormHint}
+              background="pinyinModeContainer"
+              onPress={() => openEntry(char)}
+            />
+          ))}
+          <AnswerCard character={character} />
+          <StrokeOrderSection strokeSequence={character.strokeSequence} strokeData={strokeData} />
+          <SectionHeading title={entry.meanings} />
+        </View>{' '}
+        {renderDefinitions(character)}
+        <CompoundSection character={character} kind="words" compounds={compounds.filter(({ isIdiom }) => !isIdiom)} />
+        <CompoundSection character={character} kind="idioms" compounds={compounds.filter(({ isIdiom }) => isIdiom)} />
+        <CharacterSection title={entry.similarCharacters} characters={similarCharacters} />
+        <CharacterSection title={entry.homophones} characters={homophones} />
         {character.etymology && <EtymologySection char={character.char} etymology={character.etymology} />}
         <TextButton
           label={entry.reportError}
           icon={Mail}
           color="foregroundMuted"
           onPress={() => void sendFeedback(character.id)}
+          style={styles.reportButton}
         />
-      </Deferred>
+      </IncrementalColumn>
     </ScrollBody>
   );
 }
 
-export function CharacterDetailScreen({ route }: RootScreenProps<'CharacterDetail'>): ReactElement {
+/** Holds the query, so that its result does not render the screen's header again. */
+function EntryLoader({ charId, pinyin }: RootScreenProps<'CharacterDetail'>['route']['params']): ReactElement {
   const { failures } = useStrings();
+  const query = useContentQuery(loadEntry, charId);
+  return (
+    <QueryResult query={query}>
+      {(entry) =>
+        entry ? (
+          <EntryBody {...entry} foundPinyin={pinyin} />
+        ) : (
+          <StatusView pose="notFound" title={failures.entryMissing} />
+        )
+      }
+    </QueryResult>
+  );
+}
+
+export function CharacterDetailScreen({ route }: RootScreenProps<'CharacterDetail'>): ReactElement {
   const char = String.fromCodePoint(route.params.charId);
-  const query = useContentQuery(loadEntry, route.params.charId);
   return (
     <StackScreen title={<ThemedText variant="kaiti">{char}</ThemedText>} actions={<SaveActions headword={char} />}>
-      <QueryResult query={query}>
-        {(entry) =>
-          entry ? (
-            <EntryBody {...entry} foundPinyin={route.params.pinyin} />
-          ) : (
-            <StatusView pose="notFound" title={failures.entryMissing} />
-          )
-        }
-      </QueryResult>
+      <EntryLoader {...route.params} />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: SECTION_GAP }, reportButton: { marginTop: SECTION_GAP } });

@@ -2,7 +2,8 @@ import { type Character, type CharacterSummary, type Compound, groupBy } from '@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import List from 'lucide-react-native/icons/list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../components/buttons';
 import { CharacterTile, useGlyphTileColumns } from '../../components/GlyphTile';
@@ -10,7 +11,7 @@ import { Section, WrappingRow } from '../../components/Section';
 import { useRootNavigation } from '../../components/useRootNavigation';
 import { WordChip } from '../../components/WordChip';
 import { useStrings } from '../../locales/LocaleContext';
-import type { Entry } from './loadEntry';
+import { SECTION_GAP } from '../../theme/metrics';
 
 const PREVIEW_COUNTS = { words: 4, idioms: 2 };
 
@@ -23,7 +24,7 @@ function selectPreview(character: Character, compounds: Compound[], count: numbe
   return [...groups.values()].flatMap((group) => group.slice(0, Math.ceil(count / groups.size)));
 }
 
-function CompoundSection({
+export function CompoundSection({
   character,
   kind,
   compounds,
@@ -37,6 +38,7 @@ function CompoundSection({
   if (compounds.length === 0) return null;
   return (
     <Section
+      style={styles.section}
       title={entry[kind]}
       action={
         <TextButton
@@ -56,7 +58,7 @@ function CompoundSection({
 }
 
 /** Shows one row of tiles until it is expanded. */
-function CharacterSection({ title, characters }: { title: string; characters: CharacterSummary[] }): ReactNode {
+export function CharacterSection({ title, characters }: { title: string; characters: CharacterSummary[] }): ReactNode {
   const { common } = useStrings();
   const { columnCount, tileWidth } = useGlyphTileColumns();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -69,7 +71,7 @@ function CharacterSection({ title, characters }: { title: string; characters: Ch
     />
   );
   return (
-    <Section title={title} action={characters.length > columnCount && toggle}>
+    <Section style={styles.section} title={title} action={characters.length > columnCount && toggle}>
       <WrappingRow>
         {characters.slice(0, isExpanded ? undefined : columnCount).map((character, index) => (
           <CharacterTile key={index} character={character} caption={character.hintWord} width={tileWidth} />
@@ -79,15 +81,4 @@ function CharacterSection({ title, characters }: { title: string; characters: Ch
   );
 }
 
-/** The words, idioms, look-alikes and homophones of a character. */
-export function RelatedSections({ character, compounds, similarCharacters, homophones }: Entry): ReactElement {
-  const { entry } = useStrings();
-  return (
-    <>
-      <CompoundSection character={character} kind="words" compounds={compounds.filter(({ isIdiom }) => !isIdiom)} />
-      <CompoundSection character={character} kind="idioms" compounds={compounds.filter(({ isIdiom }) => isIdiom)} />
-      <CharacterSection title={entry.similarCharacters} characters={similarCharacters} />
-      <CharacterSection title={entry.homophones} characters={homophones} />
-    </>
-  );
-}
+const styles = StyleSheet.create({ section: { marginBottom: SECTION_GAP } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Section, WrappingRow } from '../../components/Section';
 import { StrokeClassGlyph } from '../../components/StrokeClassGlyph';
-import { MIN_STROKE_STEP_SIZE, StrokeStep } from '../../components/StrokeStep';
+import { MIN_STROKE_STEP_SIZE, StrokeSteps } from '../../components/StrokeSteps';
 import { ThemedText } from '../../components/ThemedText';
 import { Tianzige } from '../../components/Tianzige';
 import { useTileColumns } from '../../components/useContentWidth';
@@ -46,13 +46,19 @@ export function StrokeOrderSection({
   strokeData: StrokeData | null;
 }): ReactElement {
   const { entry } = useStrings();
-  const { tileWidth } = useTileColumns(MIN_STROKE_STEP_SIZE);
+  const { columnCount, tileWidth } = useTileColumns(MIN_STROKE_STEP_SIZE);
   return (
     <Section title={entry.strokeOrder}>
       {strokeData ? (
         <WrappingRow>
-          {strokeData.strokes.map((_, index) => (
-            <StrokeStep key={index} strokeData={strokeData} strokeIndex={index} size={tileWidth} />
+          {Array.from({ length: Math.ceil(strokeData.strokes.length / columnCount) }, (_, rowIndex) => (
+            <StrokeSteps
+              key={rowIndex}
+              strokeData={strokeData}
+              startIndex={rowIndex * columnCount}
+              maxStepCount={columnCount}
+              size={tileWidth}
+            />
           ))}
         </WrappingRow>
       ) : (

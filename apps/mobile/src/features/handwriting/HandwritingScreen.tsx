@@ -12,6 +12,7 @@ import { MascotPrompt } from '../../components/mascot/MascotPrompt';
 import { FixedBody, StackScreen } from '../../components/Screen';
 import { WrappingRow } from '../../components/Section';
 import { Tianzige } from '../../components/Tianzige';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCanvasSize } from '../../components/useCanvasSize';
 import { useStrings } from '../../locales/LocaleContext';
 import type { Content } from '../../services/createContentStore';
@@ -46,6 +47,7 @@ export function HandwritingScreen(): ReactElement {
   const [strokes, setStrokes] = useState<Polyline[]>([]);
   const query = useContentQuery(loadCandidates, strokes);
   const isEmpty = strokes.length === 0;
+  useAnnouncement(query.status === 'ready' ? (query.data[0]?.char ?? null) : null);
 
   function addStroke(stroke: Polyline): void {
     setStrokes((current) => (current.length < MAX_HANDWRITING_STROKES ? [...current, stroke] : current));

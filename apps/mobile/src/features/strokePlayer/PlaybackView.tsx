@@ -12,7 +12,7 @@ import { ControlButton } from '../../components/ControlButton';
 import { ScrollBody } from '../../components/Screen';
 import { SelectionScroller } from '../../components/SelectionScroller';
 import { SpeedControl } from '../../components/SpeedControl';
-import { MIN_STROKE_STEP_SIZE, StrokeStep } from '../../components/StrokeStep';
+import { MIN_STROKE_STEP_SIZE, StrokeSteps } from '../../components/StrokeSteps';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCanvasSize } from '../../components/useCanvasSize';
 import { useStrings } from '../../locales/LocaleContext';
@@ -64,9 +64,9 @@ export function PlaybackView({ strokeData }: { strokeData: StrokeData }): ReactE
         aria-label={player.strokeLabel(index + 1, strokeData.strokeTypes[index] ?? '')}
         onPress={() => dispatch({ type: 'seek', strokeNumber: index + 1 })}
       >
-        <StrokeStep
+        <StrokeSteps
           strokeData={strokeData}
-          strokeIndex={index}
+          startIndex={index}
           size={MIN_STROKE_STEP_SIZE}
           isSelected={index === strokeIndex}
         />

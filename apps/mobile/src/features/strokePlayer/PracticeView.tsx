@@ -19,7 +19,7 @@ import { CompletionCard } from '../../components/mascot/CompletionCard';
 import { MascotPrompt } from '../../components/mascot/MascotPrompt';
 import { FixedBody, ScrollBody } from '../../components/Screen';
 import { WrappingRow } from '../../components/Section';
-import { MIN_STROKE_STEP_SIZE, StrokeStep } from '../../components/StrokeStep';
+import { MIN_STROKE_STEP_SIZE, StrokeSteps } from '../../components/StrokeSteps';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCanvasSize } from '../../components/useCanvasSize';
 import type { Strings } from '../../locales/en';
@@ -98,7 +98,7 @@ export function PracticeView({ mode, strokeData }: { mode: PracticeMode; strokeD
           {neededHelp && (
             <WrappingRow>
               {helpedStrokeIndexes.map((index) => (
-                <StrokeStep key={index} strokeData={strokeData} strokeIndex={index} size={MIN_STROKE_STEP_SIZE} />
+                <StrokeSteps key={index} strokeData={strokeData} startIndex={index} size={MIN_STROKE_STEP_SIZE} />
               ))}
             </WrappingRow>
           )}

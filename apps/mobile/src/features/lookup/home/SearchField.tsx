@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { IconButton, TextButton } from '../../../components/buttons';
@@ -19,7 +19,7 @@ interface SearchFieldProps {
   onCancel: () => void;
 }
 
-export function SearchField({
+export const SearchField = memo(function SearchField({
   inputRef,
   initialText,
   hasText,
@@ -49,7 +49,7 @@ export function SearchField({
       {hasText && <TextButton label={common.cancel} onPress={onCancel} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -18,7 +18,8 @@ interface CompletionProps {
   onComplete: (syllable: string) => void;
 }
 
-function renderResultItem({ item }: { item: ResultItem }): ReactElement {
+/** Memoised, because FlatList calls `renderItem` for every mounted row whenever it adds a batch. */
+const ResultRow = memo(function ResultRow({ item }: { item: ResultItem }): ReactElement {
   if (item.type === 'title') return <SectionTitle section={item.section} />;
   return (
     <>
@@ -30,7 +31,7 @@ function renderResultItem({ item }: { item: ResultItem }): ReactElement {
       <RowSeparator />
     </>
   );
-}
+});
 
 function SectionTitle({ section }: Omit<Extract<ResultItem, { type: 'title' }>, 'type'>): ReactElement {
   return <GroupTitle title={useStrings().search[section]} />;
@@ -69,7 +70,7 @@ const Results = memo(function Results({ page, onComplete }: CompletionProps & { 
   return (
     <FlatList
       data={items}
-      renderItem={renderResultItem}
+      renderItem={({ item }) => <ResultRow item={item} />}
       initialNumToRender={FIRST_ROW_COUNT}
       maxToRenderPerBatch={FIRST_ROW_COUNT}
       // Rows outside the viewport wait for the first scroll, since rendering them would delay the next keystroke.
