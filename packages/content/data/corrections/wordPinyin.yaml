@@ -42,7 +42,7 @@
 - reason: The preferred source has the wrong reading of a polyphone
   words: >-
     禾场(cháng) 吆五喝(hè)六 扇(shàn)坠 窗扇(shàn) 翻箱倒(dǎo)箧 出血(xuè) 必得(děi) 下咽(yàn) 好(hào)学 秃发(fà)
-    计量(liàng) 抛头露(lù)面 圩(xū)场(cháng) 转(zhuǎn)败为胜 眸子(zǐ) 诃子(zǐ)
+    计量(liàng) 抛头露(lù)面 圩(xū)场(cháng) 转(zhuǎn)败为胜 眸子(zǐ) 诃子(zǐ) 正(zhēng)月十五
 - reason: No source has a usable pronunciation, and the first reading of the polyphone is wrong
   words: 剪发(fà) 邱少(shào)云 锹把(bà) 噂沓(tà) 黄澄(dèng)澄(dèng)
 - reason: The tone rule for 一 or 不 assumes the first reading of the next polyphone

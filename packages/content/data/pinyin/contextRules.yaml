@@ -231,7 +231,7 @@
 遍地:
   - { reading: biàn de, before: 遍, example: 一遍遍地练习 }
 圈地:
-  - { reading: quān de, before: 圈, example: 一圈圈地飘着 }
+  - { reading: quān de, before: '圈一?', example: 一圈一圈地绕 }
 着火:
   - { reading: zhe huǒ, before: '[烧燃喷围举]', example: 烧着火的炉子 }
 把手:
@@ -245,3 +245,15 @@
   - { reading: chéng cháng, after: '[条方串长]', example: 切成长条 }
 闷气:
   - { reading: mèn qì, before: '[的生]', example: 心里的闷气 }
+一级:
+  - { reading: yī jí, before: 国家, example: 国家一级运动员 }
+  - { reading: yì jí, example: 比县高一级 }
+想得到:
+  - { reading: xiǎng de dào, before: '哪里|谁能?', example: 哪里想得到 }
+  - { reading: xiǎng dé dào, example: 很想得到 }
+重重:
+  - { reading: zhòng zhòng, after: '[地的撞]', example: 重重地放下 }
+上卷:
+  - { reading: shàng juǎn, before: '[往向]', example: 把裤腿往上卷 }
+伏地:
+  - { reading: fú de, before: 一起一, example: 一起一伏地前进 }
