@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { test } from './fixtures';
 import { drawStrokes, getControl, loadMedians, openApp, openEntry, pressControl } from './pageDriver';
 
 async function pressButtons(page, ...names) {

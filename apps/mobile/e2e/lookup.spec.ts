@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { test } from './fixtures';
 import { getControl, openApp, openEntry, pressControl, searchFor, swipeLeft } from './pageDriver';
 
 test('finds 水 by its pinyin and plays its clip to the end', async ({ page }) => {

@@ -9,7 +9,7 @@ const HEADWORDS = {
   'word-common': '晴朗',
   'word-idiom': '画蛇添足',
   'word-long': '玉不琢，不成器',
-  'word-no-meaning': '横撇',
+  'word-no-meaning': '叠被子',
 };
 
 async function scrollToHeading(page, name) {

@@ -18,10 +18,19 @@ defineScenes('settings', async ({ page, capture, strings: { tabs, settings, comm
   await capture('failure-no-mail-app');
 });
 
-defineScenes('loading and failures', async ({ page, capture, strings: { tabs, common } }) => {
+defineScenes('loading and content failure', async ({ page, capture, strings: { tabs, common } }) => {
   let failDatabaseRequests;
   const failureSignal = new Promise((resolve) => (failDatabaseRequests = resolve));
   await page.route(/dictionary\.db/, (route) => failureSignal.then(() => route.abort()));
+  await page.goto('/');
+  await getControl(page, tabs.saved, 'tab').waitFor();
+  await capture('loading');
+  failDatabaseRequests();
+  await page.getByTestId('screen').getByRole('button', { name: common.retry }).waitFor();
+  await capture('failure-content');
+});
+
+defineScenes('storage failure', async ({ page, capture, strings: { tabs } }) => {
   await page.addInitScript(() => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = function getItemOrFail(key) {
@@ -29,18 +38,14 @@ defineScenes('loading and failures', async ({ page, capture, strings: { tabs, co
       return getItem.call(this, key);
     };
   });
-  await page.goto('/');
-  await getControl(page, tabs.saved, 'tab').waitFor();
-  await capture('loading');
-  failDatabaseRequests();
-  await page.getByTestId('screen').getByRole('button', { name: common.retry }).waitFor();
-  await capture('failure-content');
+  await openApp(page);
   await pressControl(page, tabs.saved, 'tab');
   await capture('failure-saved-read');
 });
 
 defineScenes('crash', async ({ page, capture, strings: { failures } }) => {
   await openApp(page);
+  // The entry screen calls this function while rendering.
   await page.evaluate(() => {
     String.fromCodePoint = () => {
       throw new Error('Simulated render failure');

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../theme/ThemeContext';
 
 /** The arrow of a row or word. A screen has dozens, and a rotated view costs far less than an SVG icon. */
-export function Chevron(): ReactElement {
-  return <View style={useStyles().chevron} />;
+export function Chevron({ isPrimary }: { isPrimary?: boolean }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.chevron, isPrimary && styles.primary]} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -18,4 +19,5 @@ const useStyles = createThemedStyles((colors) => ({
     transform: [{ rotate: '45deg' }],
     width: 8,
   },
+  primary: { borderColor: colors.primary },
 }));

@@ -5,14 +5,12 @@ import { Dimensions, Text, View } from 'react-native';
 
 import { IncrementalColumn } from './IncrementalColumn';
 
-const CHILD_COUNT = 20;
-
 afterEach(() => {
   jest.restoreAllMocks();
 });
 
 /** Renders children of which `childrenPerScreen` fill the window. Returns how many are mounted after each commit. */
-function renderColumn(childrenPerScreen) {
+function renderColumn(childCount, childrenPerScreen) {
   const childHeight = Dimensions.get('window').height / childrenPerScreen;
   const mountedCounts = [];
   let mountedCount = 0;
@@ -30,7 +28,7 @@ function renderColumn(childrenPerScreen) {
   render(
     <Profiler id="column" onRender={() => mountedCounts.push(mountedCount)}>
       <IncrementalColumn>
-        {Array.from({ length: CHILD_COUNT }, (_, index) => (
+        {Array.from({ length: childCount }, (_, index) => (
           <Child key={index} />
         ))}
       </IncrementalColumn>
@@ -40,10 +38,15 @@ function renderColumn(childrenPerScreen) {
 }
 
 it('mounts children singly until the screen is full, then in batches', () => {
-  expect(renderColumn(2.5)).toEqual([1, 2, 3, 11, 19, 20]);
+  expect(renderColumn(20, 2.5)).toEqual([1, 2, 3, 11, 19, 20]);
 });
 
 it('mounts every child when the first one overflows the screen', () => {
-  renderColumn(0.5);
-  expect(screen.getAllByText('child')).toHaveLength(CHILD_COUNT);
+  renderColumn(20, 0.5);
+  expect(screen.getAllByText('child')).toHaveLength(20);
+});
+
+it('mounts every child of a long column that has no height', () => {
+  renderColumn(80, Infinity);
+  expect(screen.getAllByText('child')).toHaveLength(80);
 });

@@ -11,6 +11,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 /** About one screen of a dictionary entry. */
 const OFFSCREEN_BATCH_SIZE = 8;
+/** React throws after 50 nested updates, which a hidden column would reach because it never fills the screen. */
+const MAX_SYNCHRONOUS_COUNT = 30;
 
 /**
  * Mounts the children that fill the screen before the first paint, and the others in interruptible batches.
@@ -24,7 +26,8 @@ export function IncrementalColumn({ children }: PropsWithChildren): ReactElement
 
   useLayoutEffect(() => {
     if (!columnRef.current || mountedCount >= childList.length) return;
-    if (columnRef.current.getBoundingClientRect().bottom < windowHeight) setMountedCount(mountedCount + 1);
+    const isScreenFull = columnRef.current.getBoundingClientRect().bottom >= windowHeight;
+    if (!isScreenFull && mountedCount < MAX_SYNCHRONOUS_COUNT) setMountedCount(mountedCount + 1);
     else startTransition(() => setMountedCount(mountedCount + OFFSCREEN_BATCH_SIZE));
   }, [mountedCount, childList.length, windowHeight]);
 

@@ -53,5 +53,5 @@ export function RubyText({ text, pinyin }: PinyinText): ReactElement {
 const styles = StyleSheet.create({
   paragraph: { alignItems: 'flex-end', flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
   unit: { alignItems: 'flex-end', flexDirection: 'row' },
-  annotated: { minWidth: 28, paddingHorizontal: 2, textAlign: 'center' },
+  annotated: { minWidth: 28, paddingHorizontal: 3, textAlign: 'center' },
 });

@@ -8,6 +8,7 @@ import { Mascot } from './mascot/Mascot';
 import type { MascotPose } from './mascot/sprites';
 import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
+import { useScreenLimits } from './useScreenLimits';
 
 interface StatusViewProps {
   pose: MascotPose;
@@ -20,13 +21,14 @@ interface StatusViewProps {
 
 /** Fills a screen that has nothing to list: the mascot, what happened, and what to do next. */
 export function StatusView({ pose, title, hint, isTopAligned = false, action }: StatusViewProps): ReactElement {
+  const { isShort } = useScreenLimits();
   useAnnouncement(title);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.container, !isTopAligned && styles.centered]}
     >
-      <Mascot pose={pose} size={120} />
+      <Mascot pose={pose} size={isShort ? 96 : 120} />
       <ThemedText variant="kaiti" isCentered style={styles.title}>
         {title}
       </ThemedText>

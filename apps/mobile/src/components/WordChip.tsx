@@ -9,8 +9,9 @@ import { PlainButton } from './buttons';
 import { Chevron } from './Chevron';
 import { RubyCharacter } from './RubyText';
 import { useOpenEntry } from './useRootNavigation';
+import { useScreenLimits } from './useScreenLimits';
 
-/** The minimum touch target on iOS. At this width, two words of two characters fit a line of a 360-point phone. */
+/** The minimum touch target on iOS. With more, two short words would not fit a line of a 360-point phone. */
 const CELL_WIDTH = 44;
 
 interface WordChipProps extends PinyinText {
@@ -23,6 +24,7 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
   const styles = useStyles();
   const strings = useStrings();
   const openEntry = useOpenEntry();
+  const { isNarrow } = useScreenLimits();
   return (
     <View style={styles.chip}>
       <View style={styles.characters}>
@@ -43,7 +45,11 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
           </PlainButton>
         ))}
       </View>
-      <PlainButton aria-label={strings.word.open(text)} onPress={() => openEntry(text)} style={styles.arrow}>
+      <PlainButton
+        aria-label={strings.word.open(text)}
+        onPress={() => openEntry(text)}
+        style={[styles.arrow, isNarrow && styles.narrowArrow]}
+      >
         <Chevron />
       </PlainButton>
     </View>
@@ -51,7 +57,7 @@ export function WordChip({ text, pinyin, headword }: WordChipProps): ReactElemen
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  chip: { backgroundColor: colors.surfaceMuted, borderRadius: CORNER_RADIUS, flexDirection: 'row', maxWidth: '100%' },
+  chip: { backgroundColor: colors.wordChip, borderRadius: CORNER_RADIUS, flexDirection: 'row', maxWidth: '100%' },
   characters: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap' },
   character: { alignItems: 'center', justifyContent: 'flex-end', minWidth: CELL_WIDTH, paddingVertical: 3 },
   arrow: {
@@ -61,4 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     width: CELL_WIDTH,
   },
+  narrowArrow: { width: 36 },
 }));

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   primary: { backgroundColor: colors.primary, borderColor: colors.filledBorder },
   secondary: { backgroundColor: colors.card },
-  danger: { backgroundColor: colors.danger, borderColor: colors.filledBorder },
+  danger: { backgroundColor: colors.danger, borderColor: colors.dangerBorder },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', height: MIN_TOUCH_SIZE, justifyContent: 'center', width: MIN_TOUCH_SIZE },
   textButton: {

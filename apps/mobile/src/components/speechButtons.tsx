@@ -53,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     minHeight: 54,
     paddingHorizontal: 12,
+    paddingVertical: 5,
   },
   speakingCard: { backgroundColor: colors.primaryContainer },
   pinyin: { flexShrink: 1 },

@@ -4,7 +4,6 @@ import { useCompactFontScale } from './useCompactFontScale';
 import { useContentWidth } from './useContentWidth';
 
 const MIN_CANVAS_SIZE = 200;
-const MAX_CANVAS_SIZE = 520;
 /** The part of the reserved height that grows with the system font scale. */
 const TEXT_FRACTION = 0.4;
 
@@ -13,5 +12,5 @@ export function useCanvasSize(reservedHeight: number): number {
   const { top, bottom } = useSafeAreaInsets();
   const textGrowth = reservedHeight * TEXT_FRACTION * (useCompactFontScale() - 1);
   const availableHeight = useSafeAreaFrame().height - top - bottom - reservedHeight - textGrowth;
-  return Math.min(useContentWidth(), MAX_CANVAS_SIZE, Math.max(availableHeight, MIN_CANVAS_SIZE));
+  return Math.min(useContentWidth(), Math.max(availableHeight, MIN_CANVAS_SIZE));
 }

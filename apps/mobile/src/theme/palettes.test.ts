@@ -12,6 +12,7 @@ const TEXT_PAIRS = [
     ['foregroundMuted', `${mode}Container`],
   ]),
   ...['primary', 'danger', 'strokeActive'].map((fill) => ['onPrimary', fill]),
+  ...['foreground', 'foregroundMuted', 'primary'].map((text) => [text, 'wordChip']),
   ['onInverse', 'inverse'],
   ['inversePrimary', 'inverse'],
 ];

@@ -1,5 +1,5 @@
 import { expect, it } from '@jest/globals';
-import { getIndexLetter, getInitial, INDEX_LETTERS, INITIALS } from '@tiantian/core';
+import { getIndexLetter, getInitial, INDEX_LETTERS, INITIALS, ZERO_INITIAL_LETTERS } from '@tiantian/core';
 
 import { CLIP_ASSETS } from '../../assets/generated';
 import { loadStrokeCounts } from '../../src/features/lookup/browse/loadStrokeCounts';
@@ -12,7 +12,7 @@ async function listUnreachedCharacters(listPromises) {
 }
 
 it.each([
-  ['initial', INITIALS, getInitial],
+  ['initial', [...INITIALS, ...ZERO_INITIAL_LETTERS], getInitial],
   ['index letter', INDEX_LETTERS, getIndexLetter],
 ])('reaches every character by %s', async (_, headings, getHeading) => {
   const syllables = new Set((await repo.listSyllables()).map(({ pinyinPlain }) => pinyinPlain));

@@ -14,6 +14,8 @@ export interface SearchResults {
   /** The tone that a one-syllable query asked for. Characters with other tones follow those that have it. */
   tone: Tone | null;
   words: WordSummary[];
+  /** The texts among `words` that the query spells out, in full or with gaps (画?点?). */
+  typedWords: string[];
   /** Syllables that complete an unfinished one. */
   completions: string[];
   /** Whether more characters or words matched than the limits allow. */
@@ -22,7 +24,7 @@ export interface SearchResults {
 
 export type Search = (input: string) => Promise<SearchResults>;
 
-type Matches = Partial<Omit<SearchResults, 'queryKind' | 'isTruncated'>>;
+type Matches = Partial<Omit<SearchResults, 'queryKind' | 'typedWords' | 'isTruncated'>>;
 
 /** Text with gaps is a pattern, as a whole and phrase by phrase. Other text is the start of a longer word. */
 function listWordPatterns(text: string): string[] {
@@ -51,6 +53,13 @@ async function findHanMatches(repo: ContentRepo, query: HanQuery): Promise<Match
     findHanWords(repo, query.phrases),
   ]);
   return { characters, words };
+}
+
+function listTypedWords({ phrases }: HanQuery, words: WordSummary[]): string[] {
+  // A final question mark may be punctuation instead of a gap.
+  const source = phrases.join('').replace(/\?$/, '.{0,1}').replaceAll('?', '.');
+  const pattern = new RegExp(`^${source}$`, 'u');
+  return words.map(({ word }) => word).filter((word) => pattern.test(listHanCharacters(word).join('')));
 }
 
 /** Returns whether the boundaries of `query` cut it into complete syllables, as in "xi'an" but not in "sh ui". */
@@ -103,6 +112,7 @@ export function createSearch(repo: ContentRepo, syllables: readonly TonedSyllabl
       characters: characters.slice(0, MAX_CHARACTER_RESULTS),
       tone,
       words: words.slice(0, MAX_WORD_RESULTS),
+      typedWords: query.kind === 'han' ? listTypedWords(query, words) : [],
       completions,
       isTruncated: characters.length > MAX_CHARACTER_RESULTS || words.length > MAX_WORD_RESULTS,
     };

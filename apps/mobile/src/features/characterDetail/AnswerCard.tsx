@@ -13,6 +13,8 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 
 /** Longer answers, which are the English ones, need smaller type to fit a third of a small phone. */
 const MAX_LARGE_ANSWER_LENGTH = 4;
+/** The no-break space keeps the slash from starting a line. */
+const ANSWER_SEPARATOR = '\u00a0/ ';
 
 function AnswerLabel({ text }: { text: string }): ReactElement {
   return (
@@ -23,11 +25,12 @@ function AnswerLabel({ text }: { text: string }): ReactElement {
 }
 
 function Answer({ label, value, isPinyin }: { label: string; value: string; isPinyin?: boolean }): ReactElement {
+  const styles = useStyles();
   const textVariant = value.length > MAX_LARGE_ANSWER_LENGTH ? 'label' : 'heading';
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={useStyles().cell}>
+    <View accessible aria-label={`${label}: ${value}`} style={styles.cell}>
       <AnswerLabel text={label} />
-      <ThemedText variant={isPinyin ? 'pinyinBold' : textVariant} isCompact isCentered>
+      <ThemedText variant={isPinyin ? 'pinyinBold' : textVariant} isCompact isCentered style={styles.value}>
         {value}
       </ThemedText>
     </View>
@@ -54,7 +57,7 @@ function RadicalForm({ form, children }: PropsWithChildren<{ form: string }>): R
         {form}
       </ThemedText>
       {children}
-      <Chevron />
+      <Chevron isPrimary />
     </View>
   );
 }
@@ -70,9 +73,9 @@ export function AnswerCard({ character }: { character: Character }): ReactElemen
   return (
     <OutlinedCard>
       <View style={styles.row}>
-        <Answer label={entry.indexLetter} value={indexLetters.join(' / ')} isPinyin />
+        <Answer label={entry.indexLetter} value={indexLetters.join(ANSWER_SEPARATOR)} isPinyin />
         {divider}
-        <Answer label={entry.syllable} value={syllables.join(' / ')} isPinyin />
+        <Answer label={entry.syllable} value={syllables.join(ANSWER_SEPARATOR)} isPinyin />
         {divider}
         <Answer label={entry.structure} value={entry.structures[character.structure]} />
       </View>
@@ -126,6 +129,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 2,
     paddingVertical: 10,
   },
+  value: { marginVertical: 'auto' },
   radicalLabel: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   radicalForm: { alignItems: 'center', flexDirection: 'row', gap: 5, marginVertical: -2 },
   alternatives: {

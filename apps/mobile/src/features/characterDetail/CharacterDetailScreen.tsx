@@ -54,7 +54,6 @@ function EntryBody({ foundPinyin, ...props }: Entry & { foundPinyin: string | un
   return (
     <ScrollBody>
       <IncrementalColumn>
-        {' '}
         <View style={styles.summary}>
           <CharacterOverview character={character} strokeData={strokeData} onWrite={openPlayer} />
           {character.standardForms.map(({ char, kind }) => (
@@ -70,7 +69,7 @@ function EntryBody({ foundPinyin, ...props }: Entry & { foundPinyin: string | un
           <AnswerCard character={character} />
           <StrokeOrderSection strokeSequence={character.strokeSequence} strokeData={strokeData} />
           <SectionHeading title={entry.meanings} />
-        </View>{' '}
+        </View>
         {renderDefinitions(character)}
         <CompoundSection character={character} kind="words" compounds={compounds.filter(({ isIdiom }) => !isIdiom)} />
         <CompoundSection character={character} kind="idioms" compounds={compounds.filter(({ isIdiom }) => isIdiom)} />

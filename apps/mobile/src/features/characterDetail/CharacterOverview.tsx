@@ -1,15 +1,17 @@
-import type { Character, StrokeData } from '@tiantian/core';
+import type { Character, Reading, StrokeData } from '@tiantian/core';
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ActionButton } from '../../components/buttons';
 import { WrappingRow } from '../../components/Section';
 import { PronunciationCard } from '../../components/speechButtons';
 import { TianzigeGlyph } from '../../components/TianzigeCharacter';
 import { useContentWidth } from '../../components/useContentWidth';
+import { useScreenLimits } from '../../components/useScreenLimits';
 import { useStrings } from '../../locales/LocaleContext';
 import { createSyllableUtterance } from '../../services/useSpeech';
+import { TILE_GAP } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 
 const GAP = 12;
@@ -27,10 +29,17 @@ interface CharacterOverviewProps {
   onWrite: () => void;
 }
 
+function renderReadingCards(readings: Reading[], style: ViewStyle): ReactElement[] {
+  return readings.map((reading) => (
+    <PronunciationCard key={reading.id} utterance={createSyllableUtterance(reading)} style={style} />
+  ));
+}
+
 /** The character in its Tianzige, with a button for each reading and one for the stroke player. */
 export function CharacterOverview({ character, strokeData, onWrite }: CharacterOverviewProps): ReactElement {
   const { entry } = useStrings();
   const contentWidth = useContentWidth();
+  const { isNarrow } = useScreenLimits();
   const isLarge = useTheme().contentScale > 1;
   const sideGridSize = Math.min(
     contentWidth * GRID_WIDTH_FRACTION,
@@ -38,47 +47,42 @@ export function CharacterOverview({ character, strokeData, onWrite }: CharacterO
     MAX_GRID_SIZE,
   );
   const gridSize = Math.round(isLarge ? sideGridSize * LARGE_GRID_SCALE : sideGridSize);
-  const hasTallReadingCard = !isLarge && character.readings.length === 1;
 
   const grid = (
     <View accessible role="img" aria-label={character.char} accessibilityLanguage="zh-CN" style={styles.grid}>
       <TianzigeGlyph char={character.char} outlines={strokeData?.strokes ?? null} size={gridSize} />
     </View>
   );
-  const readingCards = character.readings.map((reading) => (
-    <PronunciationCard
-      key={reading.id}
-      utterance={createSyllableUtterance(reading)}
-      style={[styles.button, hasTallReadingCard && styles.onlyReading]}
-    />
-  ));
   const writeButton = strokeData && (
     <ActionButton label={entry.writeIt} icon={Brush} variant="primary" style={styles.button} onPress={onWrite} />
   );
+  const halfWidth = { flexGrow: 1, minWidth: Math.floor((contentWidth - TILE_GAP) / 2) };
 
   if (isLarge) {
     return (
       <View style={styles.overview}>
         {grid}
         <WrappingRow>
-          {readingCards}
+          {renderReadingCards(character.readings, halfWidth)}
           {writeButton}
         </WrappingRow>
       </View>
     );
   }
+  const sideReadings = character.readings.slice(0, MAX_READINGS_BESIDE_GRID);
+  const otherReadings = character.readings.slice(MAX_READINGS_BESIDE_GRID);
+  const isWriteButtonBelow = isNarrow && sideReadings.length > 1;
   return (
     <View style={styles.overview}>
       <View style={styles.row}>
         {grid}
         <View style={styles.buttons}>
-          {readingCards.slice(0, MAX_READINGS_BESIDE_GRID)}
-          {writeButton}
+          {renderReadingCards(sideReadings, sideReadings.length === 1 ? styles.onlyReading : styles.button)}
+          {!isWriteButtonBelow && writeButton}
         </View>
       </View>
-      {readingCards.length > MAX_READINGS_BESIDE_GRID && (
-        <WrappingRow>{readingCards.slice(MAX_READINGS_BESIDE_GRID)}</WrappingRow>
-      )}
+      {otherReadings.length > 0 && <WrappingRow>{renderReadingCards(otherReadings, halfWidth)}</WrappingRow>}
+      {isWriteButtonBelow && writeButton}
     </View>
   );
 }

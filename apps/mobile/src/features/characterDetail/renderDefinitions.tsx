@@ -8,6 +8,7 @@ import { RubyText } from '../../components/RubyText';
 import { WrappingRow } from '../../components/Section';
 import { SpeakerButton } from '../../components/speechButtons';
 import { ThemedText } from '../../components/ThemedText';
+import { useScreenLimits } from '../../components/useScreenLimits';
 import { WordChip } from '../../components/WordChip';
 import { useStrings } from '../../locales/LocaleContext';
 import { useUserState } from '../../services/ServicesContext';
@@ -52,8 +53,10 @@ function Sense({ definition, senseNumber }: { definition: Definition; senseNumbe
 }
 
 function ExampleWords({ definition, headword }: { definition: Definition; headword: string }): ReactElement {
+  const styles = useStyles();
+  const { isNarrow } = useScreenLimits();
   return (
-    <WrappingRow style={useStyles().exampleWords}>
+    <WrappingRow style={[styles.exampleWords, !isNarrow && styles.indented]}>
       {definition.compounds.map((compound, index) => (
         <WordChip key={index} {...compound} headword={headword} />
       ))}
@@ -119,7 +122,14 @@ export function renderDefinitions({ char, readings }: Character): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   slice: { paddingTop: 2 },
   openTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopWidth: 0 },
-  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0, paddingBottom: 0 },
+  // The next slice overlaps this one, because Android insets a rounded background and would show a seam.
+  openBottom: {
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderBottomWidth: 0,
+    marginBottom: -2,
+    paddingBottom: 2,
+  },
   lastSlice: { marginBottom: SECTION_GAP },
   cardHeader: {
     alignItems: 'center',
@@ -140,7 +150,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   belowPinyinLine: { marginTop: 23 },
   senseText: { flex: 1 },
-  exampleWords: { paddingLeft: SENSE_NUMBER_WIDTH + SENSE_NUMBER_GAP, paddingTop: 6 },
+  exampleWords: { paddingTop: 6 },
+  indented: { paddingLeft: SENSE_NUMBER_WIDTH + SENSE_NUMBER_GAP },
   noDefinition: { alignItems: 'center', flexDirection: 'row', gap: 16, marginBottom: SECTION_GAP, padding: 16 },
   noDefinitionTexts: { flex: 1 },
 }));

@@ -10,11 +10,12 @@ import { View } from 'react-native';
 
 import { ControlButton } from '../../components/ControlButton';
 import { Mascot } from '../../components/mascot/Mascot';
-import { OutlinedCard } from '../../components/OutlinedCard';
+import { ContentCard } from '../../components/OutlinedCard';
 import { ScrollBody } from '../../components/Screen';
 import { WrappingRow } from '../../components/Section';
 import { ThemedText } from '../../components/ThemedText';
 import { Tianzige } from '../../components/Tianzige';
+import { useScreenLimits } from '../../components/useScreenLimits';
 import { useStrings } from '../../locales/LocaleContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
@@ -34,6 +35,7 @@ export function ListeningView({
 }: ListeningViewProps): ReactElement {
   const styles = useStyles();
   const { dictation, player } = useStrings();
+  const { isShort } = useScreenLimits();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const characters = listHanCharacters(items[itemIndex]?.headword ?? '');
   const isPaused = status === 'paused';
@@ -47,17 +49,17 @@ export function ListeningView({
       <View style={styles.progressTrack}>
         <View style={[styles.progressFill, { width: `${(100 * (itemIndex + 1)) / items.length}%` }]} />
       </View>
-      <OutlinedCard style={styles.card}>
-        <Mascot pose={POSE_BY_STATUS[status]} size={96} />
+      <ContentCard style={styles.card}>
+        <Mascot pose={POSE_BY_STATUS[status]} size={isShort ? 72 : 96} />
         <ThemedText variant="kaitiMedium" isCentered>
           {dictation.statuses[status]}
         </ThemedText>
         <WrappingRow style={styles.grids}>
           {characters.map((_, index) => (
-            <Tianzige key={index} size={characters.length > 2 ? 56 : 104} />
+            <Tianzige key={index} size={isShort || characters.length > 2 ? 56 : 104} />
           ))}
         </WrappingRow>
-      </OutlinedCard>
+      </ContentCard>
       <View style={styles.controls}>
         <ControlButton label={dictation.repeat} icon={Volume2} onPress={() => dispatch({ type: 'repeat' })} />
         <ControlButton

@@ -41,6 +41,9 @@ export function ResultView({
       >
         {hasMisses && (
           <>
+            <ThemedText variant="label" color="danger">
+              {dictation.missedHeading}
+            </ThemedText>
             <WrappingRow>
               {missedItems.map(({ headword, pinyin }) => (
                 <WordChip key={headword} text={headword} pinyin={pinyin} />

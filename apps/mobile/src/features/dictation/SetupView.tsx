@@ -10,6 +10,7 @@ import { Mascot } from '../../components/mascot/Mascot';
 import { ScrollBody } from '../../components/Screen';
 import { StatusView } from '../../components/StatusView';
 import { ThemedText } from '../../components/ThemedText';
+import { useScreenLimits } from '../../components/useScreenLimits';
 import { useStrings } from '../../locales/LocaleContext';
 import { useServices } from '../../services/ServicesContext';
 
@@ -21,6 +22,7 @@ interface SetupViewProps {
 
 export function SetupView({ items, paceControl, onStart }: SetupViewProps): ReactElement {
   const { dictation, notices } = useStrings();
+  const { isShort } = useScreenLimits();
   const { device } = useServices();
   const [isShuffled, setIsShuffled] = useState(false);
   const [isMuteHintVisible, setIsMuteHintVisible] = useState(false);
@@ -37,7 +39,7 @@ export function SetupView({ items, paceControl, onStart }: SetupViewProps): Reac
   return (
     <ScrollBody>
       <View style={styles.introduction}>
-        <Mascot pose="idle" size={120} />
+        <Mascot pose="idle" size={isShort ? 72 : 120} />
         <ThemedText variant="kaitiMedium" isCentered>
           {dictation.readyPrompt}
         </ThemedText>

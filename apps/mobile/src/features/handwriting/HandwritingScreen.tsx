@@ -2,25 +2,20 @@ import { type CharacterSummary, MAX_HANDWRITING_STROKES, type Polyline, recogniz
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/buttons';
 import { QueryResult } from '../../components/ContentBoundary';
-import { CharacterTile, useGlyphTileColumns } from '../../components/GlyphTile';
 import { InkCanvas } from '../../components/InkCanvas';
 import { MascotPrompt } from '../../components/mascot/MascotPrompt';
 import { FixedBody, StackScreen } from '../../components/Screen';
-import { WrappingRow } from '../../components/Section';
 import { Tianzige } from '../../components/Tianzige';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCanvasSize } from '../../components/useCanvasSize';
 import { useStrings } from '../../locales/LocaleContext';
 import type { Content } from '../../services/createContentStore';
 import { useContentQuery } from '../../services/useContentQuery';
-import { CORNER_RADIUS, OUTLINE_WIDTH } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/ThemeContext';
+import { CandidateTiles } from './CandidateTiles';
 
-const CANDIDATE_ROW_COUNT = 2;
 /** Fills the rows on a tablet. */
 const MAX_CANDIDATE_COUNT = 18;
 /** The header, prompt, one row of candidates and the buttons. */
@@ -39,15 +34,11 @@ function getPromptKey(strokeCount: number): 'emptyPrompt' | 'candidatesPrompt' |
 }
 
 export function HandwritingScreen(): ReactElement {
-  const styles = useStyles();
   const { handwriting } = useStrings();
-  const { columnCount, tileWidth } = useGlyphTileColumns();
-  const slotCount = CANDIDATE_ROW_COUNT * columnCount;
   const canvasSize = useCanvasSize(RESERVED_HEIGHT);
   const [strokes, setStrokes] = useState<Polyline[]>([]);
   const query = useContentQuery(loadCandidates, strokes);
   const isEmpty = strokes.length === 0;
-  useAnnouncement(query.status === 'ready' ? (query.data[0]?.char ?? null) : null);
 
   function addStroke(stroke: Polyline): void {
     setStrokes((current) => (current.length < MAX_HANDWRITING_STROKES ? [...current, stroke] : current));
@@ -60,22 +51,8 @@ export function HandwritingScreen(): ReactElement {
         <View style={styles.flexible}>
           <QueryResult query={query}>
             {(candidates) => (
-              <ScrollView>
-                <WrappingRow testID="candidates">
-                  {candidates.length === 0 &&
-                    Array.from({ length: slotCount }, (_, index) => (
-                      <View key={index} style={[styles.emptySlot, { width: tileWidth }]} />
-                    ))}
-                  {candidates.slice(0, slotCount).map((candidate, index) => (
-                    <CharacterTile
-                      key={index}
-                      character={candidate}
-                      width={tileWidth}
-                      emphasis={index === 0 ? 'highlighted' : 'normal'}
-                    />
-                  ))}
-                </WrappingRow>
-              </ScrollView>
+              // A new key scrolls back to the best candidate.
+              <CandidateTiles key={candidates[0]?.id} candidates={candidates} />
             )}
           </QueryResult>
         </View>
@@ -105,15 +82,8 @@ export function HandwritingScreen(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  emptySlot: {
-    borderColor: colors.divider,
-    borderRadius: CORNER_RADIUS,
-    borderStyle: 'dashed',
-    borderWidth: OUTLINE_WIDTH,
-    height: 73,
-  },
+const styles = StyleSheet.create({
   flexible: { flex: 1 },
   canvas: { alignItems: 'center' },
   buttons: { flexDirection: 'row', gap: 10 },
-}));
+});

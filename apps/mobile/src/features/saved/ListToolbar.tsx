@@ -6,14 +6,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, TextButton } from '../../components/buttons';
+import { ActionButton, IconButton, TextButton } from '../../components/buttons';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { ListNameForm } from '../../components/saving/ListNameForm';
 import { useRootNavigation } from '../../components/useRootNavigation';
 import { useStrings } from '../../locales/LocaleContext';
 import { useSavedLists } from '../../services/useSavedLists';
-import { SCREEN_PADDING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
 export function ListToolbar({ list }: { list: SavedList }): ReactElement {
@@ -27,7 +27,9 @@ export function ListToolbar({ list }: { list: SavedList }): ReactElement {
     <View style={styles.toolbar}>
       <View style={styles.mainActions}>
         {list.items.length > 0 && (
-          <TextButton
+          <ActionButton
+            variant="primary"
+            style={styles.dictation}
             label={dictation.title}
             icon={Headphones}
             onPress={() => navigation.navigate('Dictation', { headwords: list.items.map(getHeadword) })}
@@ -82,7 +84,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     paddingLeft: SCREEN_PADDING,
     paddingRight: 4,
-    paddingTop: 4,
+    paddingVertical: 10,
   },
-  mainActions: { columnGap: 20, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  dictation: { minHeight: MIN_TOUCH_SIZE },
+  mainActions: { columnGap: 14, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 }));

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { getDefaultList, type SavedList } from '@tiantian/core';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
@@ -42,9 +43,21 @@ function EmptyList({ list }: { list: SavedList }): ReactElement {
   );
 }
 
+function ReadFailure(): ReactElement {
+  const { tabs, failures } = useStrings();
+  const { userStore, toastStore } = useServices();
+  // The toast of the same failure would cover the Retry button.
+  useFocusEffect(toastStore.dismiss);
+  return (
+    <Screen>
+      <TabHeader title={tabs.saved} />
+      <FailureView title={failures.savedTitle} hint={failures.savedHint} onRetry={() => void userStore.synchronize()} />
+    </Screen>
+  );
+}
+
 export function SavedScreen(): ReactElement {
   const strings = useStrings();
-  const { userStore } = useServices();
   const lists = useUserState((state) => state.savedLists);
   const isUnread = useUserState((state) => state.unreadSections.includes('savedLists'));
   const [selectedListId, setSelectedListId] = useState<string | null>(null);
@@ -57,18 +70,7 @@ export function SavedScreen(): ReactElement {
   const list = findList(selectedListId);
   const hasItems = list.items.length > 0;
 
-  if (isUnread) {
-    return (
-      <Screen>
-        <TabHeader title={strings.tabs.saved} />
-        <FailureView
-          title={strings.failures.savedTitle}
-          hint={strings.failures.savedHint}
-          onRetry={() => void userStore.synchronize()}
-        />
-      </Screen>
-    );
-  }
+  if (isUnread) return <ReadFailure />;
   return (
     <Screen>
       <TabHeader title={strings.tabs.saved}>

@@ -9,7 +9,7 @@ import { ThemedText } from '../../components/ThemedText';
 import { useCompactFontScale } from '../../components/useCompactFontScale';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
-const CHOICES_WIDTH = 216;
+const CHOICES_WIDTH = 231;
 
 interface RowLabelProps {
   icon: LucideIcon;

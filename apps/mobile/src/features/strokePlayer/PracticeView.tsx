@@ -22,6 +22,7 @@ import { WrappingRow } from '../../components/Section';
 import { MIN_STROKE_STEP_SIZE, StrokeSteps } from '../../components/StrokeSteps';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCanvasSize } from '../../components/useCanvasSize';
+import { useScreenLimits } from '../../components/useScreenLimits';
 import type { Strings } from '../../locales/en';
 import { useStrings } from '../../locales/LocaleContext';
 import { AnimatedStroke } from './AnimatedStroke';
@@ -44,6 +45,7 @@ function getPrompt({ practice }: Strings, mode: PracticeMode, { verdict, demonst
 export function PracticeView({ mode, strokeData }: { mode: PracticeMode; strokeData: StrokeData }): ReactElement {
   const strings = useStrings();
   const { practice, player } = strings;
+  const { isShort } = useScreenLimits();
   const gridSize = useCanvasSize(RESERVED_HEIGHT);
   const [state, dispatch] = useReducer(reducePracticeState, createPracticeState(strokeData.medians, mode));
   const { status, strokeIndex, demonstrationCount, helpedStrokeIndexes } = state;
@@ -90,10 +92,10 @@ export function PracticeView({ mode, strokeData }: { mode: PracticeMode; strokeD
     const neededHelp = helpedStrokeIndexes.length > 0;
     return (
       <ScrollBody>
-        {grid}
+        {!(isShort && neededHelp) && grid}
         <CompletionCard
           title={practice.completeTitle}
-          message={neededHelp ? practice.helpNeeded : practice.noHelpNeeded}
+          message={neededHelp ? practice.helpNeeded(helpedStrokeIndexes.length) : practice.noHelpNeeded}
         >
           {neededHelp && (
             <WrappingRow>

@@ -7,8 +7,9 @@ import { ThemedText } from '../../components/ThemedText';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { positionStrokeNumbers } from './positionStrokeNumbers';
 
-/** With more strokes the badges shrink and only this many stay visible, so that they do not hide the character. */
+/** With more strokes the badges shrink and only the latest stay visible, so that they do not hide the character. */
 const DENSE_STROKE_COUNT = 12;
+const DENSE_BADGE_COUNT = 3;
 
 interface StrokeNumbersProps {
   medians: StrokeData['medians'];
@@ -19,7 +20,8 @@ interface StrokeNumbersProps {
 /** Numbers the strokes drawn so far at their starting points. */
 export function StrokeNumbers({ medians, currentStroke, gridSize }: StrokeNumbersProps): ReactElement {
   const styles = useStyles();
-  const size = Math.max(15, Math.round(gridSize / (medians.length > DENSE_STROKE_COUNT ? 21 : 16)));
+  const isDense = medians.length > DENSE_STROKE_COUNT;
+  const size = Math.max(17, Math.round(gridSize / (isDense ? 19 : 16)));
   const centers = useMemo(() => {
     const gridMedians = medians.map((median) => median.map((point) => toGridPoint(point, gridSize)));
     return positionStrokeNumbers(gridMedians, size, gridSize);
@@ -28,7 +30,7 @@ export function StrokeNumbers({ medians, currentStroke, gridSize }: StrokeNumber
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {centers.slice(0, currentStroke).map(([x, y], index) => {
-        if (index < currentStroke - DENSE_STROKE_COUNT) return null;
+        if (isDense && index < currentStroke - DENSE_BADGE_COUNT) return null;
         const isCurrent = index + 1 === currentStroke;
         return (
           <View

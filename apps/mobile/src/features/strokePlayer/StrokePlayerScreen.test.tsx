@@ -60,6 +60,12 @@ it('announces each stroke to the screen reader', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Stroke 1, 横');
 });
 
+it('hides the character while it is written from memory', async () => {
+  await openPlayer('木');
+  await pressControl('Write', 'radio');
+  expect(screen.getByRole('heading')).toHaveTextContent('mù');
+});
+
 it('plays the character with the most strokes to its end', async () => {
   const [{ char, strokeCount }] = await realDatabase.getAllAsync(
     'SELECT char, max(strokeCount) AS strokeCount FROM StrokeData JOIN Character ON id = charId',

@@ -33,7 +33,7 @@ export function StrokePlayerScreen({ route }: RootScreenProps<'StrokePlayer'>): 
   const query = useContentQuery(loadStrokeData, route.params.charId);
   const title = (
     <>
-      <ThemedText variant="kaiti">{String.fromCodePoint(route.params.charId)}</ThemedText>{' '}
+      {mode !== 'recall' && <ThemedText variant="kaiti">{String.fromCodePoint(route.params.charId)}</ThemedText>}{' '}
       <ThemedText variant="pinyinBold">{route.params.pinyin}</ThemedText>
     </>
   );

@@ -1,4 +1,4 @@
-import { alignPinyin, type CharacterSummary, isHanCharacter, type PinyinText, type Word } from '@tiantian/core';
+import { alignPinyin, type CharacterSummary, type PinyinText, type Word } from '@tiantian/core';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,9 +25,9 @@ import { useContentQuery } from '../../services/useContentQuery';
 import { useAutoplay } from '../../services/useSpeech';
 import { SCREEN_PADDING, TILE_GAP } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { splitWordIntoRows } from './splitWordIntoRows';
 
 const MAX_GRID_SIZE = 120;
-const MAX_GRIDS_PER_ROW = 4;
 
 interface WordPage {
   pronunciations: Word[];
@@ -35,16 +35,20 @@ interface WordPage {
 }
 
 function CharacterGrids({ word, pinyin }: Word): ReactElement {
-  const characters = alignPinyin(word, pinyin).filter(({ character }) => isHanCharacter(character));
-  const columnCount = Math.min(characters.length, MAX_GRIDS_PER_ROW);
+  const rows = splitWordIntoRows(alignPinyin(word, pinyin));
+  const columnCount = Math.max(...rows.map((row) => row.length));
   const fittingSize = Math.floor((useContentWidth() + TILE_GAP) / columnCount) - TILE_GAP;
   const size = Math.min(fittingSize, MAX_GRID_SIZE * useTheme().contentScale);
   return (
-    <WrappingRow style={styles.grids}>
-      {characters.map(({ character, pinyin: syllable }, index) => (
-        <CharacterLink key={index} char={character} pinyin={syllable} size={size} />
+    <View style={styles.grids}>
+      {rows.map((row, rowIndex) => (
+        <WrappingRow key={rowIndex}>
+          {row.map(({ character, pinyin: syllable }, index) => (
+            <CharacterLink key={index} char={character} pinyin={syllable} size={size} />
+          ))}
+        </WrappingRow>
       ))}
-    </WrappingRow>
+    </View>
   );
 }
 
@@ -87,7 +91,7 @@ function WordBody({ pronunciations, characters }: WordPage): ReactElement {
       {pronunciations.map((word) => (
         <Fragment key={word.pinyin}>
           <CharacterGrids {...word} />
-          <PronunciationCard utterance={word} />
+          <PronunciationCard utterance={word} style={styles.pronunciation} />
           {!word.meaning && <MascotPrompt message={strings.noMeaning} pose="notFound" />}
           <SentenceSection
             title={strings.meaning}
@@ -135,6 +139,7 @@ export function WordDetailScreen({ route }: RootScreenProps<'WordDetail'>): Reac
 }
 
 const styles = StyleSheet.create({
-  grids: { justifyContent: 'center', paddingVertical: 4 },
+  grids: { alignItems: 'center', gap: TILE_GAP, paddingVertical: 4 },
+  pronunciation: { gap: 12, justifyContent: 'center' },
   characters: { marginHorizontal: -SCREEN_PADDING },
 });

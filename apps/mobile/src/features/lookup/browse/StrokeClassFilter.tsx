@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { PlainButton } from '../../../components/buttons';
 import { StrokeClassGlyph } from '../../../components/StrokeClassGlyph';
 import { ThemedText } from '../../../components/ThemedText';
+import { useCompactFontScale } from '../../../components/useCompactFontScale';
 import { useStrings } from '../../../locales/LocaleContext';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, OUTLINE_WIDTH, SCREEN_PADDING } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 
 const STROKE_CLASSES = [1, 2, 3, 4, 5] as const;
+const LABEL_WIDTH = 48;
 
 interface StrokeClassFilterProps {
   label: string;
@@ -20,10 +22,11 @@ interface StrokeClassFilterProps {
 /** The five stroke classes. Pressing the selected one clears the filter. */
 export function StrokeClassFilter({ label, value, onChange }: StrokeClassFilterProps): ReactElement {
   const styles = useStyles();
+  const labelWidth = LABEL_WIDTH * useCompactFontScale();
   const { common } = useStrings();
   return (
     <View style={styles.row}>
-      <ThemedText variant="caption" color="foregroundMuted" isCompact style={styles.label}>
+      <ThemedText variant="caption" color="foregroundMuted" isCompact style={{ width: labelWidth }}>
         {label}
       </ThemedText>
       {STROKE_CLASSES.map((strokeClass) => {
@@ -47,7 +50,6 @@ export function StrokeClassFilter({ label, value, onChange }: StrokeClassFilterP
 
 const useStyles = createThemedStyles((colors) => ({
   row: { alignItems: 'center', flexDirection: 'row', gap: 4, paddingHorizontal: SCREEN_PADDING },
-  label: { width: 58 },
   option: {
     alignItems: 'center',
     backgroundColor: colors.strokeModeContainer,

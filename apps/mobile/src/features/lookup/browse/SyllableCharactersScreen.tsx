@@ -28,10 +28,7 @@ function getTone({ pinyin }: CharacterLabel): Tone {
 function ToneGroups({ pinyinPlain, initialTone, characters }: ToneGroupsProps): ReactElement {
   const { browse } = useStrings();
   const { syllables } = useContent();
-  const isInitialToneRare =
-    initialTone !== undefined &&
-    !characters.some((character) => character.level !== null && getTone(character) === initialTone);
-  const { visibleCharacters, toggle } = useRareCharacterFilter(characters, isInitialToneRare);
+  const { visibleCharacters, toggle } = useRareCharacterFilter(characters);
   const getPinyin = (tone: Tone): string => formatSyllable({ plain: pinyinPlain, tone });
 
   function renderHeader(tone: Tone): ReactElement {

@@ -19,6 +19,9 @@ import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../../theme/metrics';
 function SyllableGroup({ pinyinPlain, variants }: { pinyinPlain: string; variants: TonedSyllable[] }): ReactElement {
   const navigation = useRootNavigation();
   const { tileWidth } = useGlyphTileColumns();
+  // A tone that only rare characters have is reached through the list's toggle.
+  const standardVariants = variants.filter(({ sampleLevel }) => sampleLevel !== null);
+  const visibleVariants = standardVariants.length > 0 ? standardVariants : variants;
   return (
     <View style={styles.group}>
       <PlainButton
@@ -32,7 +35,7 @@ function SyllableGroup({ pinyinPlain, variants }: { pinyinPlain: string; variant
         <ThemedIcon icon={ChevronRight} color="pinyinMode" />
       </PlainButton>
       <WrappingRow>
-        {variants.map(({ pinyin, tone, sampleChar, sampleLevel }) => (
+        {visibleVariants.map(({ pinyin, tone, sampleChar, sampleLevel }) => (
           <GlyphTile
             key={tone}
             glyph={sampleChar}

@@ -60,8 +60,14 @@ it.each([
   await pressButtons(...buttonNames);
   expect(listVisibleHeadwords()).not.toContain(rareCharacter);
 
-  await pressControl('Rare characters', 'switch');
+  await pressControl('Rare', 'switch');
   expect(listVisibleHeadwords()).toContain(rareCharacter);
+});
+
+it('offers only the tones that a standard character has', async () => {
+  await pressButtons('Pinyin', 'q');
+  expect(screen.getByRole('button', { name: / qī$/ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: / qi$/ })).toBeNull();
 });
 
 it('opens a list without standard characters with the rare ones on', async () => {

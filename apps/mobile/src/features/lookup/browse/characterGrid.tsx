@@ -17,10 +17,9 @@ export function renderCharacterTile(character: CharacterLabel, width: number, co
  */
 export function useRareCharacterFilter<Item extends CharacterLabel>(
   characters: Item[],
-  isInitiallyOn = false,
 ): { visibleCharacters: Item[]; toggle: ReactNode } {
   const { browse } = useStrings();
-  const [isRequested, setIsRequested] = useState(isInitiallyOn);
+  const [isRequested, setIsRequested] = useState(false);
   const standardCharacters = useMemo(() => characters.filter(({ level }) => level !== null), [characters]);
   const isForced = standardCharacters.length === 0;
   const includesRare = isRequested || isForced;

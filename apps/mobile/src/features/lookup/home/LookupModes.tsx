@@ -78,5 +78,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   glyph: { fontSize: 50, lineHeight: 72 },
-  texts: { flexGrow: 1, gap: 2, justifyContent: 'center', paddingVertical: 12 },
+  texts: { gap: 2, paddingHorizontal: 4, paddingVertical: 12 },
 }));

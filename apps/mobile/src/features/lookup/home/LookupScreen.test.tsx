@@ -25,6 +25,16 @@ it('lists a typed word before its characters', async () => {
   expect(listVisibleHeadwords()).toEqual(['火山', '火', '山']);
 });
 
+it.each([
+  ['画？点？', '画龙点睛'],
+  ['为什么？', '为什么'],
+  ['今天下雨吗？', '今'],
+])('starts the results for %s with %s', async (input, expectedHeadword) => {
+  await renderApp(REAL_CONTENT);
+  await searchFor(input);
+  expect(listVisibleHeadwords()[0]).toBe(expectedHeadword);
+});
+
 it('asks to refine a search with over 200 results', async () => {
   await renderApp(REAL_CONTENT);
   await searchFor('yi');

@@ -1,10 +1,4 @@
-import {
-  type CharacterSummary,
-  listHanCharacters,
-  parseSyllable,
-  type SearchResults,
-  type WordSummary,
-} from '@tiantian/core';
+import { type CharacterSummary, parseSyllable, type SearchResults, type WordSummary } from '@tiantian/core';
 
 import type { Content } from '../../../services/createContentStore';
 
@@ -16,14 +10,9 @@ export type ResultItem =
   | { type: 'character'; summary: CharacterSummary; outlines: string[] | null | undefined }
   | { type: 'word'; summary: WordSummary };
 
-function getHanText(text: string): string {
-  return listHanCharacters(text).join('');
-}
-
 /** Flattens `results` into titled sections, omitting the empty ones. */
 function listResultItems(
-  input: string,
-  { characters, words, tone }: SearchResults,
+  { characters, words, tone, typedWords }: SearchResults,
   firstOutlines: (string[] | null)[],
 ): ResultItem[] {
   const characterItems = characters.map((summary, index) => ({
@@ -34,9 +23,8 @@ function listResultItems(
   const hasRequestedTone = ({ summary }: { summary: CharacterSummary }): boolean =>
     tone === null || parseSyllable(summary.pinyin).tone === tone;
   const wordItems = words.map((summary) => ({ type: 'word' as const, summary }));
-  const typedText = getHanText(input);
-  // The word that was typed goes first, where the keyboard cannot cover it.
-  const typedWordItems = wordItems.filter(({ summary }) => getHanText(summary.word) === typedText);
+  // A word that was typed goes first, where the keyboard cannot cover it.
+  const typedWordItems = wordItems.filter(({ summary }) => typedWords.includes(summary.word));
   const sections = [
     { section: 'words', items: typedWordItems },
     { section: 'characters', items: characterItems.filter(hasRequestedTone) },
@@ -59,5 +47,5 @@ export interface ResultPage extends SearchResults {
 export async function loadResultPage({ search, repo }: Content, input: string): Promise<ResultPage> {
   const results = await search(input);
   const firstOutlines = await repo.getOutlines(results.characters.slice(0, FIRST_ROW_COUNT).map(({ id }) => id));
-  return { ...results, input, items: listResultItems(input, results, firstOutlines) };
+  return { ...results, input, items: listResultItems(results, firstOutlines) };
 }
