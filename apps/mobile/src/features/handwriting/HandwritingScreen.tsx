@@ -11,6 +11,7 @@ import { MascotPrompt } from '../../components/mascot/MascotPrompt';
 import { FixedBody, StackScreen } from '../../components/Screen';
 import { Tianzige } from '../../components/Tianzige';
 import { useCanvasSize } from '../../components/useCanvasSize';
+import { useScreenLimits } from '../../components/useScreenLimits';
 import { useStrings } from '../../locales/LocaleContext';
 import type { Content } from '../../services/createContentStore';
 import { useContentQuery } from '../../services/useContentQuery';
@@ -18,8 +19,8 @@ import { CandidateTiles } from './CandidateTiles';
 
 /** Fills the rows on a tablet. */
 const MAX_CANDIDATE_COUNT = 18;
-/** The header, prompt, one row of candidates and the buttons. */
-const RESERVED_HEIGHT = 318;
+/** The header, prompt, buttons and candidates. */
+const RESERVED_HEIGHTS = { oneRow: 318, twoRows: 399 };
 
 async function loadCandidates(
   { repo, loadHandwritingIndex }: Content,
@@ -35,7 +36,8 @@ function getPromptKey(strokeCount: number): 'emptyPrompt' | 'candidatesPrompt' |
 
 export function HandwritingScreen(): ReactElement {
   const { handwriting } = useStrings();
-  const canvasSize = useCanvasSize(RESERVED_HEIGHT);
+  const { isShort } = useScreenLimits();
+  const canvasSize = useCanvasSize(isShort ? RESERVED_HEIGHTS.oneRow : RESERVED_HEIGHTS.twoRows);
   const [strokes, setStrokes] = useState<Polyline[]>([]);
   const query = useContentQuery(loadCandidates, strokes);
   const isEmpty = strokes.length === 0;
