@@ -6,7 +6,7 @@ export function isHanCharacter(character: string): boolean {
 
 /** Returns the Han characters of `text` in order, one element per code point. */
 export function listHanCharacters(text: string): string[] {
-  return [...text].filter(isHanCharacter);
+  return text.match(/\p{Script=Han}/gu) ?? [];
 }
 
 export function countCodePoints(text: string): number {
