@@ -4,13 +4,14 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { DATABASE_ASSET } from '../assets/generated';
 import type { Device } from '../src/services/Device';
+import { cacheStatements } from '../src/services/device/cacheStatements';
 import { createDevice } from '../src/services/device/createDevice';
 
 /** Opens the database in memory, which is ten times faster than copying it to the browser's file system. */
 const inMemoryDatabaseFile: DatabaseFile = {
   async open() {
     const response = await fetch(Asset.fromModule(DATABASE_ASSET).uri);
-    return deserializeDatabaseAsync(new Uint8Array(await response.arrayBuffer()));
+    return cacheStatements(await deserializeDatabaseAsync(new Uint8Array(await response.arrayBuffer())));
   },
   delete: () => Promise.resolve(),
 };

@@ -11,14 +11,8 @@ import { useOpenEntry } from './useRootNavigation';
 
 const GRID_SIZE = 56;
 
-interface CharacterRowProps extends LinkRowProps {
-  summary: CharacterSummary;
-  /** The character's stroke outlines, if they are loaded already. */
-  outlines?: string[] | null;
-}
-
-export function CharacterRow({ summary, outlines, ...rowProps }: CharacterRowProps): ReactElement {
-  const { char, pinyin, hintWord, firstSense } = summary;
+export function CharacterRow({ summary, ...rowProps }: LinkRowProps & { summary: CharacterSummary }): ReactElement {
+  const { char, pinyin, hintWord, firstSense, outlines } = summary;
   const size = GRID_SIZE * useTheme().contentScale;
   const strings = useStrings();
   const openEntry = useOpenEntry();

@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { getCharId, parseSyllable } from '@tiantian/core';
+import { getCharId, parseSyllable, PRELOADED_OUTLINE_COUNT } from '@tiantian/core';
 
 import { createFakeContentRepo } from '../fakes/createFakeContentRepo';
 import { CHARACTER_WITHOUT_STROKE_DATA } from '../fakes/fakeCharacters';
@@ -82,6 +82,21 @@ describe.each([
       'shān',
       'hǎo',
     ]);
+  });
+
+  it('preloads the outlines of the leading search results', async () => {
+    const summaries = (await repo.searchPinyin('he', 1, 200)).slice(0, PRELOADED_OUTLINE_COUNT);
+    expect(summaries.map(({ outlines }) => outlines)).toEqual(await repo.getOutlines(summaries.map(({ id }) => id)));
+  });
+
+  it('preloads no outlines after the leading summaries', async () => {
+    const summaries = await repo.getSummaries([...'水山好木人大河'].map(getCharId));
+    expect(summaries.map(({ outlines }) => outlines?.length)).toEqual([4, 3, 6, 4, 2, 3, undefined]);
+  });
+
+  it('preloads null outlines for a character without stroke data', async () => {
+    const [{ outlines }] = await repo.getSummaries([getCharId(CHARACTER_WITHOUT_STROKE_DATA)]);
+    expect(outlines).toBeNull();
   });
 
   it('starts the dictation of a character with its own syllable', async () => {

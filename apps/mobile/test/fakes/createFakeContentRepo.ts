@@ -1,4 +1,4 @@
-import { groupBy, listWordSearchKeys, parseSyllable, toWordSummary } from '@tiantian/core';
+import { groupBy, listWordSearchKeys, parseSyllable, PRELOADED_OUTLINE_COUNT, toWordSummary } from '@tiantian/core';
 
 import { CHARACTER_WITHOUT_STROKE_DATA, createFakeStrokeData, FAKE_CHARACTERS, FAKE_WORDS } from './fakeCharacters';
 
@@ -32,6 +32,14 @@ function findStrokeData(charId) {
   return character && character.char !== CHARACTER_WITHOUT_STROKE_DATA ? createFakeStrokeData(character) : null;
 }
 
+function findOutlines(charId) {
+  return findStrokeData(charId)?.strokes ?? null;
+}
+
+function preloadOutlines(row, index) {
+  return index < PRELOADED_OUTLINE_COUNT ? { ...row, outlines: findOutlines(row.id) } : row;
+}
+
 function findWords(predicate) {
   return FAKE_WORDS.filter(predicate).map(toWordSummary);
 }
@@ -42,7 +50,8 @@ export function createFakeContentRepo() {
     searchPinyin: async (pinyinPlain, tone, limit) =>
       READING_ROWS.filter((row) => row.pinyinPlain === pinyinPlain)
         .sort((left, right) => Number(right.tone === tone) - Number(left.tone === tone))
-        .slice(0, limit),
+        .slice(0, limit)
+        .map(preloadOutlines),
     bySyllable: async (pinyinPlain) =>
       READING_ROWS.filter((row) => row.pinyinPlain === pinyinPlain).sort(
         (left, right) => left.tone - right.tone || left.strokeCount - right.strokeCount,
@@ -55,9 +64,12 @@ export function createFakeContentRepo() {
       CHARACTER_ROWS.filter((row) => row.strokeCount === strokeCount).sort(comparePinyin),
     getCharacter: async (charId) => findCharacter(charId),
     getStrokes: async (charId) => findStrokeData(charId),
-    getOutlines: async (charIds) => charIds.map((charId) => findStrokeData(charId)?.strokes ?? null),
+    getOutlines: async (charIds) => charIds.map(findOutlines),
     getSummaries: async (charIds, limit) =>
-      charIds.flatMap((charId) => CHARACTER_ROWS.filter(({ id }) => id === charId)).slice(0, limit),
+      charIds
+        .flatMap((charId) => CHARACTER_ROWS.filter(({ id }) => id === charId))
+        .slice(0, limit)
+        .map(preloadOutlines),
     getDictationItems: async (charIds) =>
       charIds
         .flatMap((charId) => CHARACTER_ROWS.filter(({ id }) => id === charId))

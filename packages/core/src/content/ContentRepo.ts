@@ -15,6 +15,9 @@ import type {
   WordSummary,
 } from './entities';
 
+/** `searchPinyin` and `getSummaries` preload `outlines` for this many leading results, which saves a second query. */
+export const PRELOADED_OUTLINE_COUNT = 6;
+
 /** Read access to the bundled dictionary. Word lists are ordered by usefulness to a child unless stated otherwise. */
 export interface ContentRepo {
   /** One result for each matching reading, ranked by `tone` match, then frequency rank, then stroke count. */

@@ -19,6 +19,8 @@ export interface CharacterLabel {
 export interface CharacterSummary extends CharacterLabel {
   hintWord: string | null;
   firstSense: string | null;
+  /** `StrokeData.strokes`, or null where there is no stroke data. Absent unless the query preloaded it. */
+  outlines?: string[] | null;
 }
 
 export interface RadicalMatch extends CharacterLabel {

@@ -33,7 +33,9 @@ beforeEach(() => {
     connections.push(database);
     return {
       getFirstAsync: async (sql) => database.get(sql),
-      getAllAsync: async (sql, parameters) => database.all(sql, parameters),
+      prepareAsync: async (sql) => ({
+        executeAsync: async (parameters) => ({ getAllAsync: async () => database.all(sql, parameters) }),
+      }),
       closeAsync: async () => database.close(),
     };
   });

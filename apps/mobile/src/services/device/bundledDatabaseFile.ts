@@ -2,6 +2,7 @@ import type { DatabaseFile } from '@tiantian/core';
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { DATABASE_ASSET } from '../../../assets/generated';
+import { cacheStatements } from './cacheStatements';
 
 const DATABASE_NAME = 'dictionary.db';
 
@@ -24,7 +25,7 @@ export const bundledDatabaseFile: DatabaseFile = {
       // opens, and keeps a database that failed its check open, so it can neither show the tabs nor replace the file.
       await importDatabaseFromAssetAsync(DATABASE_NAME, { assetId: DATABASE_ASSET });
     }
-    return openDatabaseAsync(DATABASE_NAME);
+    return cacheStatements(await openDatabaseAsync(DATABASE_NAME));
   },
   delete: () => deleteDatabaseAsync(DATABASE_NAME),
 };

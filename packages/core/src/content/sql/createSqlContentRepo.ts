@@ -3,22 +3,13 @@ import type { StrokeData } from '../entities';
 import { selectCharacter } from './selectCharacter';
 import { selectStrokeCountList } from './selectStrokeCountList';
 import { selectMetadata, type SqlDatabase } from './SqlDatabase';
+import { createSummaryQueries } from './summaryQueries';
 import { createWordQueries } from './wordQueries';
-
-/** The columns of Reading that make a CharacterSummary. */
-const SUMMARY_COLUMNS = `Reading.charId AS id, char(Reading.charId) AS char, Reading.level, Reading.pinyin,
-  Reading.hintWord, Reading.firstSense`;
 
 export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
   return {
+    ...createSummaryQueries(database),
     ...createWordQueries(database),
-
-    searchPinyin: (pinyinPlain, tone, limit) =>
-      database.getAllAsync(
-        `SELECT ${SUMMARY_COLUMNS} FROM Reading WHERE pinyinPlain = ?
-         ORDER BY tone IS NOT ?, searchRank, Reading.id LIMIT ?`,
-        [pinyinPlain, tone, limit],
-      ),
 
     bySyllable: (pinyinPlain) =>
       database.getAllAsync(
@@ -61,13 +52,6 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
       return rows.map(({ strokes }) => (strokes === null ? null : (JSON.parse(strokes) as string[])));
     },
 
-    getSummaries: (charIds, limit = charIds.length) =>
-      database.getAllAsync(
-        `SELECT ${SUMMARY_COLUMNS} FROM json_each(?) AS requested
-         CROSS JOIN Reading ON charId = requested.value AND Reading."order" = 0 ORDER BY requested.key LIMIT ?`,
-        [JSON.stringify(charIds), limit],
-      ),
-
     async getDictationItems(charIds) {
       const rows = await database.getAllAsync<{ headword: string; pinyin: string; phrases: string }>(
         `SELECT char AS headword, pinyin, phrases FROM json_each(?) AS requested
@@ -96,23 +80,6 @@ export function createSqlContentRepo(database: SqlDatabase): ContentRepo {
       database.getAllAsync(
         'SELECT pinyin, pinyinPlain, tone, audioFile, sampleChar, sampleLevel FROM Syllable ORDER BY pinyinPlain, tone',
         [],
-      ),
-
-    listSimilarCharacters: (charId) =>
-      database.getAllAsync(
-        `SELECT ${SUMMARY_COLUMNS} FROM SimilarCharacter
-         JOIN Reading ON Reading.charId = similarId AND Reading."order" = 0
-         WHERE SimilarCharacter.charId = ? ORDER BY SimilarCharacter."order"`,
-        [charId],
-      ),
-
-    listHomophones: (charId) =>
-      database.getAllAsync(
-        `SELECT ${SUMMARY_COLUMNS} FROM Reading AS own
-         JOIN Reading ON Reading.pinyinPlain = own.pinyinPlain AND Reading.tone = own.tone
-         WHERE own.charId = ?1 AND Reading.charId <> ?1 AND Reading.level = 1 AND Reading.hintWord IS NOT NULL
-         ORDER BY own."order", Reading."order" > 0, Reading.searchRank`,
-        [charId],
       ),
 
     getHandwritingIndex: () => selectMetadata(database, 'handwritingIndex'),

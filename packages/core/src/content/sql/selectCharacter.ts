@@ -1,7 +1,7 @@
 import type { Character } from '../entities';
 import type { SqlDatabase } from './SqlDatabase';
 
-// A query costs five asynchronous calls into expo-sqlite, so one query assembles the whole Character as JSON.
+// A query costs three asynchronous calls into expo-sqlite, so one query assembles the whole Character as JSON.
 
 const COMPOUNDS_SQL = `
   SELECT json_group_array(json_object('text', word, 'pinyin', pinyin) ORDER BY "order")

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useRef, useState } from 'react';
 import { BackHandler, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
 import { ContentBoundary } from '../../../components/ContentBoundary';
@@ -29,6 +29,21 @@ function Greeting(): ReactElement {
     </View>
   );
 }
+
+/** Memoised, so that a keystroke does not render it. It stays mounted during a search, so that Cancel is instant. */
+const BrowseBody = memo(function BrowseBody({ isHidden }: { isHidden: boolean }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={isHidden && styles.hidden}
+      contentContainerStyle={styles.body}
+    >
+      <LookupModes />
+      <RecentCharacters />
+    </ScrollView>
+  );
+});
 
 function LookupContent(): ReactElement {
   const inputRef = useRef<TextInput>(null);
@@ -75,15 +90,7 @@ function LookupContent(): ReactElement {
         onCancel={cancelSearch}
       />
       {isSearching && <SearchResultList input={input} onComplete={completeInput} />}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={isSearching && styles.hidden}
-        contentContainerStyle={styles.body}
-      >
-        <LookupModes />
-        <RecentCharacters />
-      </ScrollView>
+      <BrowseBody isHidden={isSearching} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '@tiantian/core';
+import { MAX_QUERY_LENGTH, PRELOADED_OUTLINE_COUNT } from '@tiantian/core';
 import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,10 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useStrings } from '../../../locales/LocaleContext';
 import { useContentQuery } from '../../../services/useContentQuery';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../../theme/metrics';
-import { FIRST_ROW_COUNT, loadResultPage, type ResultItem, type ResultPage } from './loadResultPage';
+import { loadResultPage, type ResultItem, type ResultPage } from './loadResultPage';
+
+/** The rows that fit above the keyboard. They render first, with their glyphs; the others follow. */
+const FIRST_ROW_COUNT = PRELOADED_OUTLINE_COUNT;
 
 interface CompletionProps {
   onComplete: (syllable: string) => void;
@@ -23,11 +26,7 @@ const ResultRow = memo(function ResultRow({ item }: { item: ResultItem }): React
   if (item.type === 'title') return <SectionTitle section={item.section} />;
   return (
     <>
-      {item.type === 'character' ? (
-        <CharacterRow summary={item.summary} outlines={item.outlines} />
-      ) : (
-        <WordRow summary={item.summary} />
-      )}
+      {item.type === 'character' ? <CharacterRow summary={item.summary} /> : <WordRow summary={item.summary} />}
       <RowSeparator />
     </>
   );

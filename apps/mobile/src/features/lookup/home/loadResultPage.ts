@@ -2,24 +2,14 @@ import { type CharacterSummary, parseSyllable, type SearchResults, type WordSumm
 
 import type { Content } from '../../../services/createContentStore';
 
-/** The rows that fit above the keyboard. They render first, with their glyphs; the others follow. */
-export const FIRST_ROW_COUNT = 6;
-
 export type ResultItem =
   | { type: 'title'; section: 'characters' | 'otherTones' | 'words' | 'relatedWords' }
-  | { type: 'character'; summary: CharacterSummary; outlines: string[] | null | undefined }
+  | { type: 'character'; summary: CharacterSummary }
   | { type: 'word'; summary: WordSummary };
 
 /** Flattens `results` into titled sections, omitting the empty ones. */
-function listResultItems(
-  { characters, words, tone, typedWords }: SearchResults,
-  firstOutlines: (string[] | null)[],
-): ResultItem[] {
-  const characterItems = characters.map((summary, index) => ({
-    type: 'character' as const,
-    summary,
-    outlines: firstOutlines[index],
-  }));
+function listResultItems({ characters, words, tone, typedWords }: SearchResults): ResultItem[] {
+  const characterItems = characters.map((summary) => ({ type: 'character' as const, summary }));
   const hasRequestedTone = ({ summary }: { summary: CharacterSummary }): boolean =>
     tone === null || parseSyllable(summary.pinyin).tone === tone;
   const wordItems = words.map((summary) => ({ type: 'word' as const, summary }));
@@ -46,6 +36,5 @@ export interface ResultPage extends SearchResults {
 
 export async function loadResultPage({ search, repo }: Content, input: string): Promise<ResultPage> {
   const results = await search(input);
-  const firstOutlines = await repo.getOutlines(results.characters.slice(0, FIRST_ROW_COUNT).map(({ id }) => id));
-  return { ...results, input, items: listResultItems(results, firstOutlines) };
+  return { ...results, input, items: listResultItems(results) };
 }
