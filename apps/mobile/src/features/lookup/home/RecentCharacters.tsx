@@ -1,5 +1,5 @@
 import type { CharacterSummary, RecentItem } from '@tiantian/core';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CharacterLink } from '../../../components/CharacterLink';
@@ -17,12 +17,10 @@ function loadSummaries({ repo }: Content, items: RecentItem[]): Promise<Characte
   return repo.getSummaries(items.map((item) => item.charId));
 }
 
-export const RecentCharacters = memo(function RecentCharacters(): ReactNode {
+/** Memoised, because opening an entry changes the recent items, and this row must not delay that entry. */
+const RecentRow = memo(function RecentRow({ summaries }: { summaries: CharacterSummary[] }): ReactElement {
   const { home } = useStrings();
   const { contentScale } = useTheme();
-  const recentItems = useUserState((state) => state.recentItems);
-  const query = useContentQuery(loadSummaries, recentItems);
-  if (query.status !== 'ready' || query.data.length === 0) return null;
   return (
     <View>
       <View style={styles.heading}>
@@ -35,13 +33,20 @@ export const RecentCharacters = memo(function RecentCharacters(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
-        {query.data.map(({ char, pinyin }) => (
+        {summaries.map(({ char, pinyin }) => (
           <CharacterLink key={char} char={char} pinyin={pinyin} size={GRID_SIZE * contentScale} />
         ))}
       </ScrollView>
     </View>
   );
 });
+
+export function RecentCharacters(): ReactNode {
+  const recentItems = useUserState((state) => state.recentItems);
+  const query = useContentQuery(loadSummaries, recentItems);
+  if (query.status !== 'ready' || query.data.length === 0) return null;
+  return <RecentRow summaries={query.data} />;
+}
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_PADDING },
