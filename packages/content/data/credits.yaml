@@ -7,7 +7,7 @@
 - name: Hanzi Writer Data
   use: { en: Stroke shapes and animation, zh-Hans: 笔画字形和动画 }
   license: Arphic Public License
-  notice: Derived by the Make Me a Hanzi project from fonts © 1999 Arphic Technology Co., Ltd. In January 2027 this app's authors reordered, reversed or joined strokes of some characters to follow the mainland standard. The modified data is available under the same licence.
+  notice: Derived by the Make Me a Hanzi project from fonts © 1999 Arphic Technology Co., Ltd. In January 2027 this app's authors reordered, reversed or joined strokes of some characters to follow the mainland standard, and rewrote the outlines in relative coordinates. The modified data is available under the same licence.
   licenseFiles: [node_modules/hanzi-writer-data/ARPHICPL.TXT]
 - name: cnchar
   use: { en: 'Stroke names, structure and the female voice', zh-Hans: 笔画名称、字的结构和女声读音 }

@@ -1,12 +1,13 @@
 import type { StrokeData } from '@tiantian/core';
-import { Fragment, memo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { type ColumnMajorTransformMatrix, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { OUTLINE_WIDTH, TILE_GAP } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/ThemeContext';
 import { ThemedText } from './ThemedText';
 import { getCellOffset, GRID_CORNER_RADIUS, Tianzige } from './Tianzige';
+import { translateOutline } from './translateOutline';
 
 export const MIN_STROKE_STEP_SIZE = 52;
 /** A longer stroke name goes on its own line, so that it does not break in the middle. */
@@ -35,15 +36,16 @@ export const StrokeSteps = memo(function StrokeSteps({
   const steps = strokeTypes
     .map((name, strokeIndex) => ({ name, strokeIndex }))
     .slice(startIndex, startIndex + maxStepCount);
-  const shapes = steps.map(({ strokeIndex }, cellIndex) => {
-    const transform: ColumnMajorTransformMatrix = [1, 0, 0, 1, getCellOffset(cellIndex, size), 0];
-    return (
-      <Fragment key={strokeIndex}>
-        <Path d={strokes.slice(0, strokeIndex).join('')} fill={colors.foreground} transform={transform} />
-        <Path d={strokes[strokeIndex]} fill={colors.strokeActive} transform={transform} />
-      </Fragment>
-    );
-  });
+  const cells = steps.map(({ strokeIndex }, cellIndex) =>
+    strokes.slice(0, strokeIndex + 1).map((outline) => translateOutline(outline, getCellOffset(cellIndex, size))),
+  );
+  // Each Path is a native view, so the whole row has one for each colour.
+  const shapes = (
+    <>
+      <Path d={cells.flatMap((outlines) => outlines.slice(0, -1)).join('')} fill={colors.foreground} />
+      <Path d={cells.map((outlines) => outlines.at(-1)).join('')} fill={colors.strokeActive} />
+    </>
+  );
   return (
     <View style={styles.row}>
       <Tianzige size={size} cellCount={steps.length} shapes={shapes}>

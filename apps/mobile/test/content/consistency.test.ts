@@ -105,3 +105,10 @@ it('keeps everyday proper nouns', async () => {
 it('has no misspelt idiom or unsuitable word', async () => {
   expect(await realContentRepo.getWords(['走头无路', '甘败下风', '犯贱', '裸奔'])).toEqual([]);
 });
+
+it('has no absolute path command after the first point of an outline', async () => {
+  const rows = await selectRows(
+    "SELECT charId FROM StrokeData, json_each(strokes) WHERE value NOT GLOB 'M*' OR value GLOB '?*[A-Z]*'",
+  );
+  expect(rows).toEqual([]);
+});

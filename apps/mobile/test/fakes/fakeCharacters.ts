@@ -75,7 +75,7 @@ export function createFakeStrokeData({ id, strokeSequence }) {
   const heights = [...strokeSequence].map((_, index) => 800 - index * 60);
   return {
     charId: id,
-    strokes: heights.map((y) => `M 100 ${y} H 900 V ${y - 30} H 100 Z`),
+    strokes: heights.map((y) => `M100 ${y}h800v-30h-800z`),
     medians: heights.map((y) => [
       [100, y],
       [900, y],

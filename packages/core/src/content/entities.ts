@@ -97,7 +97,7 @@ export interface Character {
 
 export interface StrokeData {
   charId: number;
-  /** SVG outlines. Coordinates span x 0…1024 and y −124…900, y upward. */
+  /** SVG outlines in which only the first point is absolute. Coordinates span x 0…1024 and y −124…900, y upward. */
   strokes: string[];
   medians: number[][][];
   strokeTypes: StrokeName[];

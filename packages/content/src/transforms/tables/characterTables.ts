@@ -8,6 +8,7 @@ import type { Row, Tables } from '../../writers/writeDatabase';
 import { getFirstReading, listFormRelations, type ResolvedEntry, type ResolvedEtymology } from '../entries';
 import { loadRadicalIndex } from '../radicals/radicalIndex';
 import { loadSimilarCharacters } from '../similarCharacters';
+import { compactOutline } from '../strokes/compactOutline';
 import { loadStrokeGraphics } from '../strokes/strokeGraphics';
 import { loadStrokeSequences } from '../strokes/strokeSequences';
 import { loadStructures } from '../structure/structures';
@@ -76,7 +77,7 @@ export function createCharacterTables(entries: ResolvedEntry[]): Tables {
     ),
     StrokeData: [...loadStrokeGraphics()].map(([character, { strokes, medians, strokeTypes }]) => ({
       charId: getCharId(character),
-      strokes: JSON.stringify(strokes),
+      strokes: JSON.stringify(strokes.map(compactOutline)),
       medians: JSON.stringify(medians),
       strokeTypes: JSON.stringify(strokeTypes),
     })),
