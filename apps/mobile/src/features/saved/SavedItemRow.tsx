@@ -21,9 +21,19 @@ interface SavedItemRowProps {
 }
 
 /** Used while the row loads. Also keeps a headword that a content update dropped visible and removable. */
-function createPlaceholderSummary(headword: string): Summary {
+function createPlaceholderSummary(headword: string, isLoading: boolean): Summary {
   if (!isSingleCharacter(headword)) return { word: headword, pinyin: '', meaning: ' ' };
-  return { id: getCharId(headword), char: headword, level: null, pinyin: '', hintWord: null, firstSense: ' ' };
+  // An empty array leaves the grid blank, and null draws the character in the font.
+  const outlines = isLoading ? [] : null;
+  return {
+    id: getCharId(headword),
+    char: headword,
+    level: null,
+    pinyin: '',
+    hintWord: null,
+    firstSense: ' ',
+    outlines,
+  };
 }
 
 async function loadSummary({ repo }: Content, headword: string): Promise<Summary | undefined> {
@@ -34,7 +44,8 @@ async function loadSummary({ repo }: Content, headword: string): Promise<Summary
 function EntryRow({ headword, onRemove, isOpen }: SavedItemRowProps & { isOpen: boolean }): ReactElement {
   const { saved } = useStrings();
   const query = useContentQuery(loadSummary, headword);
-  const summary = (query.status === 'ready' ? query.data : undefined) ?? createPlaceholderSummary(headword);
+  const loadedSummary = query.status === 'ready' ? query.data : undefined;
+  const summary = loadedSummary ?? createPlaceholderSummary(headword, query.status === 'loading');
   const rowProps = {
     disabled: isOpen,
     accessibilityActions: [{ name: 'remove', label: saved.remove }],

@@ -1,4 +1,4 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MAX_SAVED_ITEMS } from '@tiantian/core';
 
@@ -12,6 +12,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/appDriver';
+import { createFakeContentRepo } from '../../../test/fakes/createFakeContentRepo';
 import { createStarredUserRepo, readStoredLists } from '../../../test/userData';
 
 async function openSaved(userRepo = createStarredUserRepo(['山', '水', '河水'])) {
@@ -86,6 +87,20 @@ it('refuses an item past the limit', async () => {
 it('keeps showing a word that the dictionary no longer has', async () => {
   await openSaved(createStarredUserRepo(['旧词']));
   expect(screen.getByText('旧词')).toBeOnTheScreen();
+});
+
+it('keeps showing a character that the dictionary no longer has', async () => {
+  await openSaved(createStarredUserRepo(['旧']));
+  expect(screen.getByText('旧')).toBeOnTheScreen();
+});
+
+it('needs no separate query for the outlines of a row', async () => {
+  const repo = createFakeContentRepo();
+  jest.spyOn(repo, 'getOutlines');
+  await renderApp({ userRepo: createStarredUserRepo(['山']), openContentRepo: async () => repo });
+  repo.getOutlines.mockClear();
+  await pressControl('Saved');
+  expect(repo.getOutlines).not.toHaveBeenCalled();
 });
 
 it('shows the lists once a failed read is retried', async () => {
